@@ -1,0 +1,61 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import { configs as typescript } from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const missingOnHermes = 'Hermes, the JavaScript engine on phones, lacks this.';
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'test-results/']),
+  expo,
+  {
+    settings: { react: { version: '19.3' } },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      // TypeScript and dependency-cruiser check imports, and much faster.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['{core,app,server,dev,bench,scripts}/**/*.{ts,tsx}'],
+    ignores: tests,
+    extends: [typescript.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: ['{core,app}/src/**'],
+    ignores: [...tests, 'app/src/device/web/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'Temporal', 'WebAssembly'].map((name) => ({
+          name,
+          message: missingOnHermes,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Array', property: 'fromAsync' },
+          { object: 'Uint8Array', property: 'fromBase64' },
+          { object: 'RegExp', property: 'escape' },
+        ].map((banned) => ({ ...banned, message: missingOnHermes })),
+      ],
+    },
+  },
+);
