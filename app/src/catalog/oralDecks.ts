@@ -1,0 +1,3 @@
+import type { BuiltInDeck } from '@checkride/core/content';
+
+export const oralDecks: BuiltInDeck[] = [];

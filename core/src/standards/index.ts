@@ -1,0 +1,1 @@
+export type { Standard, StandardTask } from './standardsSchema.ts';
