@@ -1,0 +1,31 @@
+interface NumberStyle {
+  /** Exactly this many. Left out, the number keeps the decimals it has. */
+  decimals?: number;
+  /** Whether thousands are set apart, as in `1,320`. */
+  grouped?: boolean;
+}
+
+// Building a formatter is slow on phones, where it crosses into the platform's own library.
+const formatters = new Map<string, Intl.NumberFormat>();
+
+function formatterFor(locale: string, { decimals, grouped = true }: NumberStyle) {
+  const key = `${locale} ${decimals} ${grouped}`;
+  let formatter = formatters.get(key);
+  if (!formatter) {
+    formatter = new Intl.NumberFormat(locale, {
+      minimumFractionDigits: decimals ?? 0,
+      maximumFractionDigits: decimals ?? 15,
+      useGrouping: grouped,
+    });
+    formatters.set(key, formatter);
+  }
+  return formatter;
+}
+
+/** Writes a number in the locale's way, so that `readNumber` reads it back. Never gives `-0.00`. */
+export function formatNumber(value: number, locale: string, style: NumberStyle = {}): string {
+  // Binary noise would round 0.635, held as 0.63499…, down.
+  const cleaned = Number(value.toPrecision(15));
+  const roundsToZero = Math.abs(cleaned) < 0.5 / 10 ** (style.decimals ?? 15);
+  return formatterFor(locale, style).format(roundsToZero ? 0 : cleaned);
+}

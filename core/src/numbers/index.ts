@@ -1,0 +1,2 @@
+export { formatNumber } from './formatNumber.ts';
+export { readNumber, type NumberReading } from './readNumber.ts';
