@@ -1,0 +1,2 @@
+export { densityAltitudeFt, pressureAltitudeFt } from './altitudes.ts';
+export { windOnRunway, type RunwayWind, type Wind } from './windOnRunway.ts';
