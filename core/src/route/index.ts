@@ -1,0 +1,8 @@
+export {
+  CROSS_COUNTRY_NM,
+  earnsCrossCountry,
+  measureRoute,
+  type Leg,
+  type MeasuredRoute,
+} from './measureRoute.ts';
+export { addStops, MAX_STOPS, moveStop, routeProblem } from './stops.ts';
