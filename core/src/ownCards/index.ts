@@ -1,0 +1,9 @@
+export {
+  cardTextSchema,
+  categoryNameSchema,
+  duplicateKey,
+  MAX_CARD_TEXT_LENGTH,
+  MAX_CATEGORY_NAME_LENGTH,
+  newCardSchema,
+  type CardText,
+} from './ownCardRules.ts';

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+export const MAX_CARD_TEXT_LENGTH = 1000;
+export const MAX_CATEGORY_NAME_LENGTH = 40;
+
+/** Two names or questions with the same key differ only in case, spacing or Unicode form. */
+export function duplicateKey(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+function requiredText(maxLength: number, whenEmpty: string) {
+  return z
+    .string()
+    .trim()
+    .refine((text) => duplicateKey(text) !== '', { error: whenEmpty, abort: true })
+    .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`);
+}
+
+export const cardTextSchema = z.object({
+  question: requiredText(MAX_CARD_TEXT_LENGTH, 'Enter a question.'),
+  answer: requiredText(MAX_CARD_TEXT_LENGTH, 'Enter an answer.'),
+});
+
+export type CardText = z.infer<typeof cardTextSchema>;
+
+/** `takenNames` are those of every other category, the built-in ones included. */
+export function categoryNameSchema(takenNames: readonly string[]): z.ZodString {
+  const taken = new Set(takenNames.map(duplicateKey));
+  return requiredText(MAX_CATEGORY_NAME_LENGTH, 'Enter a name.').refine(
+    (name) => !taken.has(duplicateKey(name)),
+    'A category with this name already exists.',
+  );
+}
+
+/** `takenQuestions` are those of the other cards in the category. */
+export function newCardSchema(takenQuestions: readonly string[]): typeof cardTextSchema {
+  const taken = new Set(takenQuestions.map(duplicateKey));
+  return cardTextSchema.extend({
+    question: cardTextSchema.shape.question.refine(
+      (question) => !taken.has(duplicateKey(question)),
+      'This category already has a card with this question.',
+    ),
+  });
+}

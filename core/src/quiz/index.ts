@@ -1,0 +1,13 @@
+export { drawQuiz, drawRetry } from './drawQuiz.ts';
+export { CHOICES_PER_QUESTION, QUIZ_LENGTHS, type QuizLength } from './quizRules.ts';
+export {
+  choose,
+  nextQuestion,
+  percentCorrect,
+  scoreOf,
+  startQuiz,
+  type QuizRun,
+  type QuizScore,
+} from './quizRun.ts';
+export { checkSelection, deckSource, type CardSource, type SelectionCheck } from './sampleCards.ts';
+export type { Question } from './writeQuestions.ts';
