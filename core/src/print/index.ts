@@ -1,0 +1,2 @@
+export { html, type Html } from './html.ts';
+export { printablePage } from './printablePage.ts';

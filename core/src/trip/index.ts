@@ -1,0 +1,16 @@
+export type { TripAircraft } from './aircraftSchemas.ts';
+export type { RunwayDraft, TripDraft } from './forms/drafts.ts';
+export type { FieldErrors } from './forms/readForm.ts';
+export { typedArms } from './forms/readLoading.ts';
+export { ENVELOPE_CHART_SIZE, envelopeChart } from './loading/envelopeChart.ts';
+export type { Load } from './loading/weighLoad.ts';
+export type { CourseLeg } from './navlog/planFlight.ts';
+export type { Operation } from './runway/RunwayConditions.ts';
+export { tripPage } from './tripPage.ts';
+export {
+  TRANSCRIPTION_NOTICE,
+  workLoading,
+  workNavLog,
+  workRunway,
+  type Trip,
+} from './workTrip.ts';
