@@ -1,3 +1,24 @@
+import airspace from '@checkride/content/oral/airspace.json' with { type: 'json' };
+import airworthiness from '@checkride/content/oral/airworthiness.json' with { type: 'json' };
+import crossCountry from '@checkride/content/oral/cross-country.json' with { type: 'json' };
+import enginesAndInstruments from '@checkride/content/oral/engines-and-instruments.json' with { type: 'json' };
+import performance from '@checkride/content/oral/performance.json' with { type: 'json' };
+import pilotQualifications from '@checkride/content/oral/pilot-qualifications.json' with { type: 'json' };
+import weatherReports from '@checkride/content/oral/weather-reports.json' with { type: 'json' };
+import weatherTheory from '@checkride/content/oral/weather-theory.json' with { type: 'json' };
 import type { BuiltInDeck } from '@checkride/core/content';
 
-export const oralDecks: BuiltInDeck[] = [];
+/**
+ * The Oral Exam decks, in about the order that an examiner takes their subjects.
+ * Importing JSON widens `appliesTo` to a string; the content tests check every deck's schema.
+ */
+export const oralDecks = [
+  pilotQualifications,
+  airworthiness,
+  weatherReports,
+  weatherTheory,
+  crossCountry,
+  airspace,
+  performance,
+  enginesAndInstruments,
+] as BuiltInDeck[];
