@@ -1,6 +1,15 @@
-export type { Procedure } from './procedureSchema.ts';
-export { countMemorySteps, type DrillScope } from './routes.ts';
 export { describeMove, restingPositions } from './cockpit.ts';
+export {
+  type Cue,
+  cuesOf,
+  describeStep,
+  type Flight,
+  fly,
+  type Mistake,
+  nextCue,
+  openMistake,
+  startFlight,
+} from './flight.ts';
 export {
   centreOf,
   enclosing,
@@ -21,3 +30,14 @@ export type {
   Region,
   SpriteSheet,
 } from './panelSchema.ts';
+export { type DrillScore, type PersonalBest, personalBest } from './personalBest.ts';
+export type { Move, Positions, Procedure, Step } from './procedureSchema.ts';
+export {
+  boxesOf,
+  type FindQuestion,
+  findQuestions,
+  regionAt,
+  regionMeant,
+  regionsOf,
+} from './regions.ts';
+export { countMemorySteps, type DrillScope, routesOf } from './routes.ts';
