@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+
+const NAVY = '#0C131A';
+
+const config: ExpoConfig = {
+  name: 'Checkride Study',
+  slug: 'checkride-study',
+  version: '1.0.0',
+  scheme: 'checkride',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: NAVY,
+  // Paths go by way of the parent folder so that the dev project can share this configuration.
+  icon: '../app/assets/icon.png',
+  ios: {
+    bundleIdentifier: 'app.checkridestudy',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: 'app.checkridestudy',
+    adaptiveIcon: {
+      foregroundImage: '../app/assets/adaptive-icon.png',
+      monochromeImage: '../app/assets/monochrome-icon.png',
+      backgroundColor: NAVY,
+    },
+  },
+  web: { output: 'single' },
+  experiments: { reactCompiler: true },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: '../app/assets/splash.png', imageWidth: 160, backgroundColor: NAVY },
+    ],
+    // SecureStore's own backup rules would leave the database out of Android's device backup.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location is used to record a flight track, only after you tap Start. It stays on this phone.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,5 @@
+import type { WeatherService } from '#ports/WeatherService.ts';
+
+export function createWeatherService(serverUrl: string): WeatherService {
+  return { serverUrl };
+}

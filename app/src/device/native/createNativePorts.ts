@@ -1,0 +1,35 @@
+import { getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
+
+import { createForumServices } from '#backend/createForumServices.ts';
+import { createWeatherService } from '#backend/createWeatherService.ts';
+import type { Ports } from '#ports/Ports.ts';
+
+import { createNetwork } from '../createNetwork.ts';
+import { createStorage } from '../createStorage.ts';
+import { photoPicker } from '../photoPicker.ts';
+import { speech } from '../speech.ts';
+import { createLocationService } from './createLocationService.ts';
+import { files } from './files.ts';
+import { openDatabase } from './openDatabase.ts';
+import { reminders } from './reminders.ts';
+import { secretStore } from './secretStore.ts';
+import { sharing } from './sharing.ts';
+
+export function createNativePorts(): Ports {
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+  return {
+    ...createForumServices({ serverUrl, secrets: secretStore }),
+    clock: { now: () => Date.now() },
+    files,
+    location: createLocationService(),
+    network: createNetwork(),
+    photos: photoPicker,
+    reminders,
+    sharing,
+    speech,
+    storage: createStorage(openDatabase),
+    system: { locale: getLocales()[0].languageTag, openSettings: () => Linking.openSettings() },
+    weather: createWeatherService(serverUrl),
+  };
+}

@@ -1,0 +1,3 @@
+import type { Reminders } from '#ports/Reminders.ts';
+
+export const reminders: Reminders = {};

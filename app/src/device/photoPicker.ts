@@ -1,0 +1,3 @@
+import type { PhotoPicker } from '#ports/PhotoPicker.ts';
+
+export const photoPicker: PhotoPicker = {};

@@ -1,0 +1,3 @@
+import type { Speech } from '#ports/Speech.ts';
+
+export const speech: Speech = {};

@@ -1,0 +1,5 @@
+import type { LocationService } from '#ports/LocationService.ts';
+
+export function createLocationService(): LocationService {
+  return {};
+}

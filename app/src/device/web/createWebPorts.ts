@@ -1,0 +1,31 @@
+import { createForumServices } from '#backend/createForumServices.ts';
+import { createWeatherService } from '#backend/createWeatherService.ts';
+import type { Ports } from '#ports/Ports.ts';
+
+import { createNetwork } from '../createNetwork.ts';
+import { createStorage } from '../createStorage.ts';
+import { photoPicker } from '../photoPicker.ts';
+import { speech } from '../speech.ts';
+import { createLocationService } from './createLocationService.ts';
+import { files } from './files.ts';
+import { openDatabase } from './openDatabase.ts';
+import { reminders } from './reminders.ts';
+import { secretStore } from './secretStore.ts';
+import { sharing } from './sharing.ts';
+
+export function createWebPorts(serverUrl: string = window.location.origin): Ports {
+  return {
+    ...createForumServices({ serverUrl, secrets: secretStore }),
+    clock: { now: () => Date.now() },
+    files,
+    location: createLocationService(),
+    network: createNetwork(),
+    photos: photoPicker,
+    reminders,
+    sharing,
+    speech,
+    storage: createStorage(openDatabase),
+    system: { locale: navigator.language, openSettings: null },
+    weather: createWeatherService(serverUrl),
+  };
+}

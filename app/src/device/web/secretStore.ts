@@ -1,0 +1,3 @@
+import type { SecretStore } from '#ports/SecretStore.ts';
+
+export const secretStore: SecretStore = {};

@@ -1,0 +1,5 @@
+import { createNativePorts } from '#device/native/createNativePorts.ts';
+
+import { startApp } from './startApp.tsx';
+
+startApp(createNativePorts());

@@ -1,0 +1,16 @@
+export type SqlValue = string | number;
+
+/** The little that the store asks of SQLite, on a phone, in a browser or under Node. */
+export interface SqlDatabase {
+  /** Runs statements that take no parameters. */
+  exec: (sql: string) => Promise<void>;
+  all: <Row>(sql: string, params: SqlValue[]) => Promise<Row[]>;
+  close: () => Promise<void>;
+}
+
+export interface Storage {
+  /** Opens the app's database. While another browser tab holds it, calls `onBusy` and waits. */
+  open: (onBusy?: () => void) => Promise<SqlDatabase>;
+  hash: (text: string) => Promise<string>;
+  newId: () => string;
+}

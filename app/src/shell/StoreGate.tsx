@@ -1,0 +1,54 @@
+import { MINUTE } from '@checkride/core/time';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import Database from 'lucide-react-native/icons/database';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useLoadable } from '#ports/useLoadable.ts';
+import { usePorts } from '#ports/usePorts.ts';
+import { openStore } from '#store/openStore.ts';
+import { StoreContext } from '#store/useStore.ts';
+import { Button } from '#ui/Button.tsx';
+import { describeError } from '#ui/describeError.ts';
+import { EmptyState } from '#ui/EmptyState.tsx';
+
+import { Backdrop } from './Backdrop.tsx';
+
+/** Shows its children once the store is open, or why it is not. */
+export function StoreGate({ children }: { children: ReactNode }): ReactNode {
+  const ports = usePorts();
+  const [openElsewhere, setOpenElsewhere] = useState(false);
+  const opening = useLoadable(() => openStore(ports, () => setOpenElsewhere(true)));
+  const store = opening.data;
+
+  useEffect(() => {
+    const timer = setTimeout(() => void store?.purge().catch(console.warn), MINUTE);
+    return () => clearTimeout(timer);
+  }, [store]);
+
+  if (store) return <StoreContext value={store}>{children}</StoreContext>;
+  if (opening.status === 'error') {
+    return (
+      <Backdrop>
+        <EmptyState
+          icon={Database}
+          title="Your saved data could not be opened"
+          message="Nothing has been erased. Check that the device has free storage and, in a browser, that this is not a private window."
+          detail={describeError(opening.error)}
+        >
+          <Button label="Retry" onPress={opening.retry} />
+        </EmptyState>
+      </Backdrop>
+    );
+  }
+  return (
+    openElsewhere && (
+      <Backdrop>
+        <EmptyState
+          icon={AppWindow}
+          title="The app is open elsewhere"
+          message="Close its other tab or window, and it will carry on here."
+        />
+      </Backdrop>
+    )
+  );
+}

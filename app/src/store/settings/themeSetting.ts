@@ -1,0 +1,9 @@
+import type { Setting } from './setting.ts';
+
+export type ThemeChoice = 'system' | 'light' | 'dark' | 'night';
+
+export const themeSetting: Setting<ThemeChoice> = {
+  key: 'theme',
+  fallback: 'system',
+  backedUp: true,
+};

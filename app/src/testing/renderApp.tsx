@@ -1,0 +1,37 @@
+import { afterEach, jest } from '@jest/globals';
+import { cleanup, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { App } from '#shell/App.tsx';
+import { openStore } from '#store/openStore.ts';
+
+import { createNodeStorage } from '../../../dev/standins/createNodeStorage.ts';
+import { createMemoryFiles } from './createMemoryFiles.ts';
+
+const stores = [];
+
+afterEach(async () => {
+  await cleanup();
+  await Promise.all(stores.splice(0).map((store) => store.close()));
+});
+
+/** Starts the whole app at a link, on a real SQLite store that `seed` may fill first. */
+export async function renderApp(link, { ports: overrides = {}, seed = async (_store) => {} } = {}) {
+  const ports = {
+    clock: { now: () => Date.now() },
+    files: createMemoryFiles(),
+    network: { isOnline: () => true, subscribe: () => () => {} },
+    sharing: { shareText: jest.fn(async () => {}), print: jest.fn(async () => {}) },
+    storage: createNodeStorage(),
+    system: { locale: 'en-US', openSettings: jest.fn(async () => {}) },
+    ...overrides,
+  };
+  const store = await openStore(ports);
+  stores.push(store);
+  await seed(store);
+
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`checkride:/${link}`);
+  await render(<App ports={ports} />);
+  await screen.findByRole('tab', { name: 'Study' });
+  return { ports, store };
+}

@@ -1,0 +1,89 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { TextInput } from 'react-native';
+
+import { FieldError } from './FieldError.tsx';
+import { Row, Stack } from './Stack.tsx';
+import { Text } from './Text.tsx';
+import { makeStyles } from './theme/makeStyles.ts';
+import { fonts, radius, space, touch, typeScale } from './theme/tokens.ts';
+import { browserFontScale } from './theme/useFontScale.ts';
+import { useTheme } from './theme/useTheme.ts';
+
+export interface TextFieldProps extends ComponentProps<typeof TextInput> {
+  label: string;
+  /** Keeps the label for screen readers only, as in a search box. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string | undefined;
+  mono?: boolean;
+  /** Beside the box: a unit or a button. */
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  mono,
+  trailing,
+  style,
+  ...props
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { name, colors } = useTheme();
+  return (
+    <Stack gap="xs">
+      {!hideLabel && (
+        <Text variant="small" strong aria-hidden>
+          {label}
+        </Text>
+      )}
+      <Row>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance={name === 'light' ? 'light' : 'dark'}
+          placeholderTextColor={colors.muted}
+          {...props}
+          style={[
+            styles.input,
+            mono && styles.mono,
+            props.multiline && styles.multiline,
+            Boolean(error) && styles.invalid,
+            style,
+          ]}
+        />
+        {trailing}
+      </Row>
+      {error ? (
+        <FieldError message={error} />
+      ) : hint ? (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: touch.minimum,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: typeScale.body.fontSize * browserFontScale,
+  },
+  mono: { fontFamily: fonts.mono },
+  multiline: { minHeight: 2 * touch.answer, paddingVertical: space.md, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger },
+}));
