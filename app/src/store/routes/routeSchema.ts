@@ -2,7 +2,8 @@ import { defineSchema, field } from '../defineSchema.ts';
 
 export interface RouteRecord {
   id: string;
-  codes: string[];
+  /** Airport codes in order: ICAO, or FAA for a field that has none. */
+  icaoList: string[];
   createdAt: number;
 }
 
@@ -10,7 +11,7 @@ export const routeSchema = defineSchema<RouteRecord>({
   version: 0,
   properties: {
     id: field.id,
-    codes: field.texts,
+    icaoList: field.texts,
     createdAt: field.time,
   },
 });
