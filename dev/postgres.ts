@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
+import { describeError } from '@checkride/server/describeError.ts';
 import pg from 'pg';
 
 // Linux packages trust the system user on this socket, but want a password over TCP.
@@ -17,13 +18,13 @@ export function devDatabaseUrl(): string {
 }
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
-  try {
-    await run(url, 'select 1');
-  } catch (error) {
-    if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
-    const name = decodeURIComponent(new URL(url).pathname.slice(1));
-    await run(withDatabase(url, 'postgres'), `create database ${pg.escapeIdentifier(name)}`);
-  }
+  await run(url, 'select 1')
+    .catch((error: unknown) => {
+      if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
+      const name = decodeURIComponent(new URL(url).pathname.slice(1));
+      return run(withDatabase(url, 'postgres'), `create database ${pg.escapeIdentifier(name)}`);
+    })
+    .catch((error: unknown) => explain(url, error));
 }
 
 export interface ThrowawayDatabase {
@@ -35,24 +36,22 @@ export interface ThrowawayDatabase {
 export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
   const name = `checkride_test_${randomBytes(6).toString('hex')}`;
   const admin = withDatabase(devDatabaseUrl(), 'postgres');
-  await run(admin, `create database ${name}`).catch((error: unknown) => {
-    throw new Error(explainPostgresFailure(admin, error), { cause: error });
-  });
+  await run(admin, `create database ${name}`).catch((error: unknown) => explain(admin, error));
   return {
     url: withDatabase(admin, name),
     drop: () => run(admin, `drop database if exists ${name} with (force)`),
   };
 }
 
-export function explainPostgresFailure(url: string, error: unknown): string {
-  const { message, code } = error as NodeJS.ErrnoException;
-  return [
-    `Cannot use PostgreSQL at ${URL.parse(url)?.host || 'DATABASE_URL'}: ${message || code}`,
+function explain(url: string, error: unknown): never {
+  const advice = [
+    `Cannot use PostgreSQL at ${URL.parse(url)?.host || 'DATABASE_URL'}: ${describeError(error)}`,
     'Start it (`brew services start postgresql` or `sudo service postgresql start`), or name a',
     'server and a role that may create databases:',
     '  export DATABASE_URL=postgres://user:password@localhost:5432/checkride_dev',
     'To run the app with no database at all, use `npm run dev:standalone`.',
-  ].join('\n');
+  ];
+  throw new Error(advice.join('\n'));
 }
 
 function withDatabase(url: string, name: string): string {

@@ -1,51 +1,52 @@
 import path from 'node:path';
 
-import { createServer, type ServerOptions } from '@checkride/server/createServer.ts';
-import type { Database } from '@checkride/server/db/Database.ts';
-import { migrate } from '@checkride/server/db/migrate.ts';
-import { openDatabase } from '@checkride/server/db/openDatabase.ts';
 import { createSmtpMailer } from '@checkride/server/mail/createSmtpMailer.ts';
+import {
+  startServer,
+  type RunningServer,
+  type StartOptions,
+} from '@checkride/server/startServer.ts';
 
 import { createThrowawayDatabase } from './postgres.ts';
 import { startInbox, type Inbox } from './standins/startInbox.ts';
 
-export interface TestServer {
-  url: string;
+export const TEST_SECRET = 'only-for-tests-0123456789-abcdefghijklmnop';
+
+export interface TestServer extends RunningServer {
   databaseUrl: string;
-  db: Database;
   inbox: Inbox;
-  /** Stops the server and drops its database. */
-  close(): Promise<void>;
 }
 
-export type TestServerOptions = Partial<Omit<ServerOptions, 'db'>> & { port?: number };
-
-/** The real server on loopback, with a throwaway database and a local SMTP inbox. */
-export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { port = 0, webRoot, ...overrides } = options;
-  const database = await createThrowawayDatabase();
-  const inbox = await startInbox();
-  const db = openDatabase(database.url);
-  const release = async (): Promise<void> => {
-    await Promise.all([db.destroy(), inbox.close()]);
-    await database.drop();
-  };
-
+/**
+ * The real server on loopback, with a local SMTP inbox and a database that `close` drops. Given
+ * another test server's `databaseUrl`, it is a second instance on that database.
+ */
+export async function startTestServer(options: Partial<StartOptions> = {}): Promise<TestServer> {
+  const opened = new AsyncDisposableStack();
   try {
-    await migrate(db);
-    const server = await createServer({
-      db,
+    const databaseUrl =
+      options.databaseUrl ??
+      opened.adopt(await createThrowawayDatabase(), (database) => database.drop()).url;
+    const inbox = opened.adopt(await startInbox(), (inbox) => inbox.close());
+    const server = await startServer({
+      host: '127.0.0.1',
       mailer: createSmtpMailer(inbox.url, 'forum@checkride.test'),
       clock: Date,
       publicUrl: 'http://localhost:8081',
-      webRoot: webRoot && path.resolve(webRoot),
-      ...overrides,
+      authSecret: TEST_SECRET,
+      contactEmail: 'moderators@checkride.test',
+      // Every test signs in from the one loopback address.
+      signInsPerIp: 100_000,
+      log: { level: 'error' },
+      ...options,
+      port: options.port ?? 0,
+      databaseUrl,
+      webRoot: options.webRoot && path.resolve(options.webRoot),
     });
-    const url = await server.listen({ port, host: '127.0.0.1' });
-    const close = (): Promise<void> => server.close().then(release);
-    return { url, databaseUrl: database.url, db, inbox, close };
+    opened.defer(() => server.close());
+    return { ...server, databaseUrl, inbox, close: () => opened.disposeAsync() };
   } catch (error) {
-    await release();
+    await opened.disposeAsync();
     throw error;
   }
 }

@@ -11,5 +11,6 @@ const migrationFolder = path.join(import.meta.dirname, '../../migrations');
 export async function migrate(db: Database): Promise<void> {
   const provider = new FileMigrationProvider({ fs, path, migrationFolder });
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw new Error('Could not migrate the database', { cause: error });
+  if (error)
+    throw new Error('Could not reach or migrate the database at DATABASE_URL', { cause: error });
 }
