@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { formatNumber } from '../../numbers/index.ts';
 import { round } from '../../worksheet/index.ts';
 import type { TripAircraft } from '../aircraftSchemas.ts';
+import { sampleAirplane } from '../loading/sampleAirplane.ts';
 import type { Airplane, Load } from '../loading/weighLoad.ts';
 import { fuelField } from './commonFields.ts';
 import type { AirplaneDraft, LoadDraft, TripDraft } from './drafts.ts';
@@ -97,17 +98,6 @@ function loadSchema(aircraft: TripAircraft, locale: string) {
       path: ['burnGal'],
       message: 'That is more fuel than is aboard at takeoff.',
     });
-}
-
-export function sampleAirplane({ loading: { sample, arms } }: TripAircraft): Airplane {
-  const { seatArmIn, fuelArmIn, baggageArmIn } = arms;
-  return {
-    emptyWeightLb: sample.emptyWeightLb,
-    emptyMomentLbIn: sample.emptyMomentLbIn,
-    seatArmIn,
-    fuelArmIn,
-    baggageArmIn,
-  };
 }
 
 export function readLoading(

@@ -1,3 +1,5 @@
+import { roundDownToStep } from '../../plot/scales.ts';
+import { linePath } from '../../plot/shapes.ts';
 import { html, type Html } from '../../print/index.ts';
 import { figure, round } from '../../worksheet/index.ts';
 import type { TripAircraft } from '../aircraftSchemas.ts';
@@ -23,10 +25,10 @@ const MARKS: Record<Phase, (x: number, y: number, color: string) => Html> = {
   landing: (x, y, color) => html`<path d="M${x} ${y + 5}l-5 -8h10z" fill="${color}" />`,
 };
 
-/** An axis that holds every value with room to spare, in at most seven round steps. */
-function axisFor(values: number[], from: number, to: number) {
+/** An axis that holds every value with room to spare, in a few round steps. */
+function axisAround(values: number[], from: number, to: number) {
   const [least, most] = [Math.min(...values), Math.max(...values)];
-  const step = [1, 2, 5, 10, 20, 50, 100, 200].find((size) => (most - least) / size <= 6) ?? 500;
+  const step = roundDownToStep((most - least) / 3);
   const [min, max] = [least - step / 2, most + step / 2];
   const first = Math.ceil(min / step);
   return {
@@ -47,18 +49,18 @@ export function envelopeChart(aircraft: TripAircraft, load: Load, style: ChartSt
   ];
 
   const shown = [...outline, ...flight];
-  const x = axisFor(
+  const x = axisAround(
     shown.map(({ armIn }) => armIn),
     PLOT.left,
     PLOT.right,
   );
-  const y = axisFor(
+  const y = axisAround(
     shown.map(({ weightLb }) => weightLb),
     PLOT.bottom,
     PLOT.top,
   );
   const pathOf = (points: typeof outline) =>
-    `M${points.map(({ armIn, weightLb }) => `${x.place(armIn)} ${y.place(weightLb)}`).join('L')}`;
+    linePath(points.map(({ armIn, weightLb }) => ({ x: x.place(armIn), y: y.place(weightLb) })));
   const label = (text: string, left: number, baseline: number, anchor: string) =>
     html`<text
       x="${left}"

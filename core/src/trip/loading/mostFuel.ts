@@ -5,6 +5,7 @@ import { breaksLimit, weighLoad, type Load } from './weighLoad.ts';
 interface MostFuel {
   /** Null if no amount is both within limits and enough to take off. */
   gal: number | null;
+  limitedByCg: boolean;
   working: Line[];
 }
 
@@ -40,6 +41,7 @@ export function mostFuel(
 
   return {
     gal: gal >= leastGal ? gal : null,
+    limitedByCg: gal < roomGal,
     working: [
       {
         label: 'Weight without fuel',

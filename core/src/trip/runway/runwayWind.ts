@@ -3,7 +3,7 @@ import { formatDirection, normalizeDegrees } from '../../geo/index.ts';
 import type { DegreesTrue } from '../../units/index.ts';
 import { figure, roundDown, roundUp, type Line } from '../../worksheet/index.ts';
 
-interface RunwayWind {
+export interface RunwayWind {
   /** Negative for a tailwind. A gust adds to a tailwind, and never to a headwind. */
   headwindKt: number;
   /** In the gusts, if there are any. */

@@ -1,0 +1,28 @@
+export {
+  answerQuestion,
+  gradeComputed,
+  gradeEmergency,
+  gradeRecall,
+  rightAnswer,
+} from './answers.ts';
+export { createOral } from './createOral.ts';
+export { debrief, type Outcome, type TaskResult } from './debrief.ts';
+export { debriefDocument } from './debriefDocument.ts';
+export type { Equipment } from './equipmentSchema.ts';
+export type { Checklist, Medical } from './examDay/checklistSchema.ts';
+export {
+  MEDICALS,
+  reviewChecklist,
+  type ChecklistEntries,
+  type ReviewedItem,
+} from './examDay/reviewChecklist.ts';
+export type {
+  Answer,
+  ComputedQuestion,
+  EmergencyQuestion,
+  Oral,
+  OralLength,
+  OralMaterial,
+  Question,
+  RecallQuestion,
+} from './Oral.ts';
