@@ -1,0 +1,56 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { BrowserDateInput } from './dates/BrowserDateInput.tsx';
+import type { DateInputProps } from './dates/DateInputProps.ts';
+import { PhoneDateInput } from './dates/PhoneDateInput.tsx';
+import { FieldError } from './FieldError.tsx';
+import { IconButton } from './IconButton.tsx';
+import { Stack } from './Stack.tsx';
+import { Text } from './Text.tsx';
+
+interface Props extends Pick<DateInputProps, 'label' | 'value' | 'onChange'> {
+  mode?: DateInputProps['mode'];
+  hint?: string;
+  error?: string | undefined;
+}
+
+/** A day or a time of day, chosen with the platform's own picker. It may be left empty. */
+export function DateField({ mode = 'date', hint, error, ...field }: Props): ReactNode {
+  const [unfinished, setUnfinished] = useState(false);
+  const problem = unfinished && field.value === null ? `That is not a whole, real ${mode}.` : error;
+  const input: DateInputProps = {
+    ...field,
+    mode,
+    invalid: Boolean(problem),
+    trailing: field.value !== null && (
+      <IconButton
+        icon={X}
+        tone="muted"
+        label={`Clear ${field.label}`}
+        onPress={() => field.onChange(null)}
+      />
+    ),
+  };
+
+  return (
+    <Stack gap="xs">
+      <Text variant="small" strong aria-hidden>
+        {field.label}
+      </Text>
+      {Platform.OS === 'web' ? (
+        <BrowserDateInput {...input} onLeave={setUnfinished} />
+      ) : (
+        <PhoneDateInput {...input} />
+      )}
+      {problem ? (
+        <FieldError message={problem} />
+      ) : hint ? (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
