@@ -5,6 +5,7 @@ import fuelSystems from '@checkride/content/aircraft/cessna-162/cards/fuel-syste
 import landingGear from '@checkride/content/aircraft/cessna-162/cards/landing-gear-and-brakes.json' with { type: 'json' };
 import limitations from '@checkride/content/aircraft/cessna-162/cards/limitations.json' with { type: 'json' };
 import powerplant from '@checkride/content/aircraft/cessna-162/cards/powerplant.json' with { type: 'json' };
+import type { BuiltInDeck } from '@checkride/core/content';
 import { shelveDeck, type Deck } from '@checkride/core/study';
 
 /** The aircraft's categories, in the order of the Study menu. */
@@ -16,4 +17,4 @@ export const aircraftDecks: readonly Deck[] = [
   fuelSystems,
   powerplant,
   flightControls,
-].map((deck) => shelveDeck(deck, 'aircraft', null));
+].map((deck) => shelveDeck(deck as BuiltInDeck, 'aircraft', null));

@@ -4,6 +4,8 @@ export interface CategoryRecord {
   id: string;
   name: string;
   sortOrder: number;
+  /** Kept by `recountCards`, so that listing categories never reads their cards. */
+  cardCount: number;
   createdAt: number;
   updatedAt: number;
 }
@@ -14,6 +16,7 @@ export const categorySchema = defineSchema<CategoryRecord>({
     id: field.id,
     name: field.text,
     sortOrder: field.number,
+    cardCount: field.number,
     createdAt: field.time,
     updatedAt: field.time,
   },

@@ -1,9 +1,14 @@
+import type { CardStatus, Shelf } from '@checkride/core/study';
+
 import { defineSchema, field } from '../defineSchema.ts';
 
+/** Kept apart from the cards, so that an update can correct a card and leave its status alone. */
 export interface ProgressRecord {
+  /** The card's id. A card without a record is new. */
   id: string;
   categoryId: string;
-  status: string;
+  shelf: Shelf;
+  status: CardStatus;
   lastSeenAt: number;
 }
 
@@ -12,8 +17,12 @@ export const progressSchema = defineSchema<ProgressRecord>({
   properties: {
     id: field.id,
     categoryId: field.id,
+    shelf: field.id,
     status: field.id,
     lastSeenAt: field.time,
   },
-  indexes: [['categoryId', 'status']],
+  indexes: [
+    ['categoryId', 'status'],
+    ['shelf', 'status'],
+  ],
 });

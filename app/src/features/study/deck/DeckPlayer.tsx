@@ -1,0 +1,105 @@
+import {
+  DECK_START,
+  placeOf,
+  tally,
+  type Card,
+  type DeckPlace,
+  type Statuses,
+} from '@checkride/core/study';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+
+import { Chip } from '#ui/Chip.tsx';
+import { IconButton } from '#ui/IconButton.tsx';
+import { Screen } from '#ui/Screen.tsx';
+import { Row } from '#ui/Stack.tsx';
+import { useKeys } from '#ui/useKeys.ts';
+
+import { Flashcard } from '../flashcard/Flashcard.tsx';
+import { MarkButtons } from '../flashcard/MarkButtons.tsx';
+import { MARKS } from '../flashcard/marks.ts';
+import { Position } from '../flashcard/Position.tsx';
+import { Swipeable } from '../flashcard/Swipeable.tsx';
+import { DeckEnd } from './DeckEnd.tsx';
+import { KeyHints } from './KeyHints.tsx';
+import { useDeckRun } from './useDeckRun.ts';
+
+interface Props {
+  cards: readonly Card[];
+  statuses: Statuses;
+  startAt?: DeckPlace;
+  onMove?: (place: DeckPlace) => void;
+}
+
+const newSeed = () => Math.floor(Math.random() * 2 ** 31);
+
+export function DeckPlayer({ cards, statuses, startAt = DECK_START, onMove }: Props): ReactNode {
+  const { run, freshMark, flip, step, restart, mark, canUndo, undo } = useDeckRun(
+    cards,
+    statuses,
+    startAt,
+  );
+  const card = run.cards[run.index];
+  const status = freshMark ?? (card && statuses.get(card.id));
+  useKeys({ ArrowLeft: () => step(-1), ArrowRight: () => step(1), z: undo });
+
+  const { cardId, reviewOnly, shuffleSeed } = placeOf(run);
+  const reportMove = useEffectEvent((place: DeckPlace) => onMove?.(place));
+  useEffect(
+    () => reportMove({ cardId, reviewOnly, shuffleSeed }),
+    [cardId, reviewOnly, shuffleSeed],
+  );
+
+  const footer = (
+    <Row>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous card"
+        disabled={run.index === 0}
+        onPress={() => step(-1)}
+      />
+      <MarkButtons status={status} disabled={!card} onMark={mark} />
+      <IconButton icon={ChevronRight} label="Next card" disabled={!card} onPress={() => step(1)} />
+    </Row>
+  );
+
+  return (
+    <Screen layout="fill" footer={footer}>
+      <Row wrap>
+        <Chip
+          label="Shuffle"
+          icon={Shuffle}
+          grow
+          selected={shuffleSeed !== null}
+          onPress={() => restart({ shuffleSeed: shuffleSeed === null ? newSeed() : null })}
+        />
+        <Chip
+          label="Review only"
+          icon={MARKS.review.icon}
+          grow
+          selected={reviewOnly}
+          onPress={() => restart({ reviewOnly: !reviewOnly })}
+        />
+      </Row>
+      <Header>
+        <IconButton icon={Undo2} label="Undo last mark" disabled={!canUndo} onPress={undo} />
+      </Header>
+      <Position label="Position in the deck" index={run.index} total={run.cards.length} />
+      <Swipeable position={run.index} onSwipe={step}>
+        {card ? (
+          <Flashcard card={card} status={status} revealed={run.revealed} onFlip={flip} />
+        ) : (
+          <DeckEnd
+            empty={run.cards.length === 0}
+            progress={tally(cards, statuses)}
+            onRestart={restart}
+          />
+        )}
+      </Swipeable>
+      <KeyHints />
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import type { Card, CardStatus } from '@checkride/core/study';
+import type { ReactNode } from 'react';
+import { Animated, Pressable, ScrollView } from 'react-native';
+
+import { Badge } from '#ui/Badge.tsx';
+import { SourceNote } from '#ui/SourceNote.tsx';
+import { Row, Stack } from '#ui/Stack.tsx';
+import { Text } from '#ui/Text.tsx';
+import { makeStyles } from '#ui/theme/makeStyles.ts';
+import { radius, space } from '#ui/theme/tokens.ts';
+import { useKeys } from '#ui/useKeys.ts';
+
+import { MARKS } from './marks.ts';
+import { useSettle } from './useSettle.ts';
+
+interface Props {
+  card: Card;
+  status?: CardStatus;
+  revealed: boolean;
+  onFlip: () => void;
+}
+
+/** A card that a tap or the space bar turns over. It fills its parent, and scrolls if it must. */
+export function Flashcard({ card, status = 'new', revealed, onFlip }: Props): ReactNode {
+  const styles = useStyles();
+  const [turn, settle] = useSettle();
+  const rotateY = turn.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '60deg'] });
+
+  // The new side shows at once and swings into place, so the animation never delays the answer.
+  function flip(): void {
+    settle(revealed ? 1 : -1);
+    onFlip();
+  }
+  useKeys({ ' ': flip });
+
+  return (
+    <Animated.View style={[styles.card, { transform: [{ perspective: 1600 }, { rotateY }] }]}>
+      <ScrollView key={card.id} alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+        <Pressable
+          role="button"
+          testID="flashcard"
+          aria-live="polite"
+          accessibilityHint="Turns the card over"
+          onPress={flip}
+          style={({ pressed }) => [styles.face, pressed && styles.pressed]}
+        >
+          <Row spread wrap style={styles.heading}>
+            <Text variant="overline" tone={revealed ? 'action' : 'muted'}>
+              {revealed ? 'Answer' : 'Question'}
+            </Text>
+            {status !== 'new' && <Badge {...MARKS[status]} />}
+          </Row>
+          {revealed ? <Back card={card} /> : <Front card={card} />}
+        </Pressable>
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/** The most characters that each size of type holds well on a phone. */
+const FITS = { readout: 10, title: 40, question: 160 };
+
+function Front({ card: { question } }: { card: Card }): ReactNode {
+  const styles = useStyles();
+  const short = question.length <= FITS.question;
+  return (
+    <>
+      <Stack style={styles.middle}>
+        <Text
+          variant={short ? 'question' : 'body'}
+          strong
+          center={short}
+          maxFontSizeMultiplier={1.6}
+        >
+          {question}
+        </Text>
+      </Stack>
+      <Text variant="caption" tone="muted" center>
+        Tap to see the answer
+      </Text>
+    </>
+  );
+}
+
+function answerVariant(answer: string) {
+  if (answer.length <= FITS.readout && /\d/.test(answer)) return 'readout';
+  if (answer.length <= FITS.title) return 'title';
+  return answer.length <= FITS.question ? 'question' : 'body';
+}
+
+function Back({ card: { question, answer, why, source } }: { card: Card }): ReactNode {
+  const styles = useStyles();
+  const variant = answerVariant(answer);
+  return (
+    <>
+      <Stack gap="lg" style={styles.middle}>
+        <Text variant="small" tone="muted" center numberOfLines={3}>
+          {question}
+        </Text>
+        <Text
+          variant={variant}
+          tone="action"
+          center={variant !== 'body'}
+          maxFontSizeMultiplier={1.6}
+        >
+          {answer}
+        </Text>
+        {why ? <Text center>{why}</Text> : null}
+      </Stack>
+      {source ? <SourceNote source={source} /> : null}
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  fill: { flexGrow: 1 },
+  face: { flexGrow: 1, gap: space.md, padding: space.lg, userSelect: 'none' },
+  pressed: { backgroundColor: colors.tint },
+  heading: { minHeight: space.xl },
+  middle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 520,
+  },
+}));
