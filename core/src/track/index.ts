@@ -4,3 +4,4 @@ export { progressOf, sampleFixes, type Progress } from './sampleFixes.ts';
 export { splitAtGaps } from './splitAtGaps.ts';
 export { trackFile, type TrackFormat } from './trackFiles.ts';
 export type { Fix, TrackPoint } from './TrackPoint.ts';
+export { DEFAULT_TRACK_NAME, nameTrack, trackNameSchema } from './trackName.ts';

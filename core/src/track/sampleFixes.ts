@@ -12,6 +12,7 @@ export const PARKED_KT = 2;
 /** All that a recording keeps in memory, however long the flight. */
 export interface Progress {
   startedAt: number;
+  firstPoint: TrackPoint | null;
   lastPoint: TrackPoint | null;
   /** The newest usable fix, whether or not it became a point. */
   lastFix: Fix | null;
@@ -21,8 +22,13 @@ export interface Progress {
 /** Rebuilds progress from the stored points alone, so a crash can leave nothing half-updated. */
 export function progressOf(startedAt: number, points: readonly TrackPoint[]): Progress {
   const length = points.reduce((sum, to, i) => sum + distanceNm(points[i - 1] ?? to, to), 0);
-  const lastPoint = points.at(-1) ?? null;
-  return { startedAt, lastPoint, lastFix: null, distanceNm: length as NauticalMiles };
+  return {
+    startedAt,
+    firstPoint: points[0] ?? null,
+    lastPoint: points.at(-1) ?? null,
+    lastFix: null,
+    distanceNm: length as NauticalMiles,
+  };
 }
 
 function isUsable(fix: Fix, { startedAt, lastFix, lastPoint }: Progress): boolean {
@@ -42,9 +48,24 @@ function jitterRadiusM({ gsKt, accuracyM }: Fix): number {
   return (gsKt ?? 0) > PARKED_KT ? accuracyM : Math.max(SAMPLE_DISTANCE_M, 3 * accuracyM);
 }
 
+function rounded<Value extends number | null>(value: Value, decimals: number): Value {
+  return value === null ? value : (Number(value.toFixed(decimals)) as Value);
+}
+
+/** Digits beyond any receiver's accuracy would be a third of a stored track. */
+function toPoint(fix: Fix): TrackPoint {
+  return {
+    t: fix.t,
+    lat: rounded(fix.lat, 6),
+    lon: rounded(fix.lon, 6),
+    altFt: rounded(fix.altFt, 0),
+    gsKt: rounded(fix.gsKt, 1),
+    courseDeg: rounded(fix.courseDeg, 1),
+  };
+}
+
 function nextPoint(fix: Fix, last: TrackPoint | null): TrackPoint | null {
-  const { t, lat, lon, altFt, gsKt, courseDeg } = fix;
-  const point = { t, lat, lon, altFt, gsKt, courseDeg };
+  const point = toPoint(fix);
   if (!last) return point;
 
   const meters = distanceNm(last, fix) * METERS_PER_NM;
@@ -75,6 +96,7 @@ export function sampleFixes(
     if (!point) continue;
     const step = distanceNm(progress.lastPoint ?? point, point);
     progress.distanceNm = (progress.distanceNm + step) as NauticalMiles;
+    progress.firstPoint ??= point;
     progress.lastPoint = point;
     points.push(point);
   }

@@ -26,7 +26,7 @@ function gpxPoint({ lat, lon, altFt, t }: TrackPoint): string {
 
 function gpxLines({ name, points }: NamedTrack): string[] {
   return [
-    '<gpx version="1.1" creator="Checkride" xmlns="http://www.topografix.com/GPX/1/1">',
+    '<gpx version="1.1" creator="Checkride Study" xmlns="http://www.topografix.com/GPX/1/1">',
     `<trk><name>${xmlText(name)}</name>`,
     ...splitAtGaps(points).flatMap((run) => ['<trkseg>', ...run.map(gpxPoint), '</trkseg>']),
     '</trk></gpx>',
@@ -74,10 +74,8 @@ export function trackFile(
   format: TrackFormat,
 ): { name: string; mimeType: string; text: string } {
   const { mimeType, lines } = FORMATS[format];
-  const unaccented = track.name.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
-  const stem = [isoTime(track.startedAt).slice(0, 10), ...(unaccented.match(/\w+/g) ?? [])];
   return {
-    name: `${stem.join('-')}.${format}`,
+    name: `${isoTime(track.startedAt).slice(0, 10)} ${track.name}.${format}`,
     mimeType,
     text: ['<?xml version="1.0" encoding="UTF-8"?>', ...lines(track), ''].join('\n'),
   };

@@ -1,21 +1,22 @@
+import type { TrackPoint } from '@checkride/core/track';
 import { defineSchema, field } from '../defineSchema.ts';
 
-export interface TrackPointRecord {
+/** Consecutive points of one track. In pages, ten hours are hundreds of rows and not 20,000. */
+export interface TrackPointPage {
   id: string;
   trackId: string;
+  /** The time of the page's first point. */
   t: number;
-  lat: number;
-  lon: number;
+  points: TrackPoint[];
 }
 
-export const trackPointSchema = defineSchema<TrackPointRecord>({
+export const trackPointSchema = defineSchema<TrackPointPage>({
   version: 0,
   properties: {
     id: field.id,
     trackId: field.id,
     t: field.time,
-    lat: field.number,
-    lon: field.number,
+    points: { type: 'array', items: { type: 'object' } },
   },
   indexes: [['trackId', 't']],
 });

@@ -3,8 +3,11 @@ import { defineSchema, field } from '../defineSchema.ts';
 export interface TrackRecord {
   id: string;
   name: string;
-  state: string;
+  state: 'recording' | 'saved';
   startedAt: number;
+  endedAt: number | null;
+  /** Written on saving. Until then the points alone hold the truth. */
+  distanceNm: number;
   updatedAt: number;
 }
 
@@ -15,6 +18,8 @@ export const trackSchema = defineSchema<TrackRecord>({
     name: field.text,
     state: field.id,
     startedAt: field.time,
+    endedAt: { type: ['integer', 'null'] },
+    distanceNm: field.number,
     updatedAt: field.time,
   },
   indexes: [['state', 'startedAt']],
