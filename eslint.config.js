@@ -55,6 +55,11 @@ export default defineConfig(
           { object: 'Uint8Array', property: 'fromBase64' },
           { object: 'RegExp', property: 'escape' },
         ].map((banned) => ({ ...banned, message: missingOnHermes })),
+        {
+          property: 'incrementalUpsert',
+          message:
+            'After one failed write, RxDB fails every later one for that record. Use upsert.',
+        },
       ],
     },
   },

@@ -20,7 +20,7 @@ export function defineSchema<Doc extends { id: string }>(schema: {
   return {
     type: 'object',
     primaryKey: 'id' as PrimaryKey<Doc>,
-    required: Object.keys(schema.properties),
+    required: Object.keys(schema.properties) as Extract<keyof Doc, string>[],
     ...schema,
   } as RxJsonSchema<Doc>;
 }

@@ -10,7 +10,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
     <EmptyState
       icon={TriangleAlert}
       title="Something went wrong"
-      message="This could not be shown. What you have saved is untouched."
+      message="What you have saved is untouched. If Retry does not help, close the app and open it again."
       detail={describeError(error)}
     >
       <Button label="Retry" onPress={onRetry} />

@@ -30,7 +30,7 @@ export async function writeSetting<T>(
   setting: Setting<T>,
   value: NoInfer<T>,
 ): Promise<void> {
-  await store.settings.incrementalUpsert({
+  await store.settings.upsert({
     id: setting.key,
     json: JSON.stringify(value),
     backedUp: setting.backedUp,

@@ -81,7 +81,9 @@ export async function createTableInstance<Doc>(
             `INSERT OR REPLACE INTO ${table.name} SELECT json_extract(value, '$.${primaryKey}'), value FROM json_each(?)`,
             [JSON.stringify(docs)],
           );
-          changes.next({ ...eventBulk, checkpoint: checkpointOf(last) });
+          if (eventBulk.events.length > 0) {
+            changes.next({ ...eventBulk, checkpoint: checkpointOf(last) });
+          }
         }
         return { error: errors };
       }),
