@@ -36,8 +36,8 @@ test.each([
   expect(distanceNm(from, to)).toBeCloseTo(meters / 1852, 3);
 });
 
-test('agrees with GeographicLib anywhere, and around the antipode', () => {
-  assert(
+test('agrees with GeographicLib anywhere, and around the antipode', async () => {
+  await assert(
     property(positions, positions, degrees(180), degrees(60), (from, other, course, miss) => {
       const nearAntipode = travel({ lat: -from.lat, lon: from.lon + 180 }, course, miss);
       for (const to of [other, nearAntipode]) {
@@ -49,8 +49,8 @@ test('agrees with GeographicLib anywhere, and around the antipode', () => {
   );
 });
 
-test('flying the course for the distance arrives', () => {
-  assert(
+test('flying the course for the distance arrives', async () => {
+  await assert(
     property(positions, positions, (from, to) => {
       const arrival = travel(from, trueCourse(from, to), distanceNm(from, to));
       expect(distanceNm(arrival, to)).toBeLessThan(0.01);

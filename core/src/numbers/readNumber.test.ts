@@ -51,8 +51,8 @@ test('a blank field is empty, not zero', () => {
   expect(readNumber(' \u00a0', 'en-US')).toEqual({ kind: 'empty' });
 });
 
-test('reads back whatever formatNumber writes', () => {
-  assert(
+test('reads back whatever formatNumber writes', async () => {
+  await assert(
     property(integer(), locales, boolean(), (hundredths, locale, grouped) => {
       const value = hundredths / 100;
       const text = formatNumber(value, locale, { decimals: 2, grouped });
@@ -61,9 +61,9 @@ test('reads back whatever formatNumber writes', () => {
   );
 });
 
-test('no text gives NaN or infinity', () => {
+test('no text gives NaN or infinity', async () => {
   const typing = string({ unit: constantFrom(...'0123456789.,- e') });
-  assert(
+  await assert(
     property(typing, locales, (text, locale) => {
       const reading = readNumber(text, locale);
       return reading.kind !== 'number' || Number.isFinite(reading.value);

@@ -10,8 +10,8 @@ const anywhere = record({
 });
 const hop = tuple(integer({ min: 0, max: 359 }), integer({ min: 1, max: 300 }));
 
-test('anywhere on Earth, a flight fits its plot and the scale bar measures it', () => {
-  assert(
+test('anywhere on Earth, a flight fits its plot and the scale bar measures it', async () => {
+  await assert(
     property(anywhere, array(hop, { minLength: 1 }), (origin, hops) => {
       const others = hops.map(([course, distance]) => travel(origin, course, distance));
       const { project, scaleBar } = fitMap([origin, ...others], SIZE, 20);

@@ -62,12 +62,12 @@ describe('measuring', () => {
     );
   });
 
-  test('the return trip is as long', () => {
+  test('the return trip is as long', async () => {
     const stop = record({
       lat: integer({ min: -90, max: 90 }),
       lon: integer({ min: -180, max: 180 }),
     });
-    assert(
+    await assert(
       property(array(stop, { minLength: 2, maxLength: 10 }), (stops) => {
         const back = measureRoute(stops.toReversed(), NOW);
         expect(back.totalNm).toBeCloseTo(measureRoute(stops, NOW).totalNm, 3);

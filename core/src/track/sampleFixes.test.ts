@@ -56,13 +56,13 @@ describe('sampling', () => {
   });
 });
 
-test('jitter while parked adds no distance', () => {
+test('jitter while parked adds no distance', async () => {
   const jitter = record({
     accuracyM: integer({ min: 3, max: 100 }),
     sigmas: double({ min: -2.9, max: 2.9, noNaN: true }),
     gsKt: constantFrom(null, 0, 0.4, 1.9),
   });
-  assert(
+  await assert(
     property(array(jitter, { minLength: 60 }), (noise) => {
       const fixes = noise.map(({ sigmas, ...fix }, i) => fixAt(i + 1, sigmas * fix.accuracyM, fix));
       const { meters, points } = fly([fixAt(0, 0), ...fixes]);
@@ -75,8 +75,8 @@ test('jitter while parked adds no distance', () => {
 describe('disorder', () => {
   const flight = steady(40, 100);
 
-  test('late and repeated fixes change nothing', () => {
-    assert(
+  test('late and repeated fixes change nothing', async () => {
+    await assert(
       property(array(nat(), { minLength: flight.length }), (picks) => {
         const noisy = flight.flatMap((fix, i) => [fix, flight[picks[i] % (i + 1)]]);
         expect(fly(noisy)).toEqual(fly(flight));

@@ -69,7 +69,7 @@ function nextPoint(fix: Fix, last: TrackPoint | null): TrackPoint | null {
   if (!last) return point;
 
   const meters = distanceNm(last, fix) * METERS_PER_NM;
-  const isDue = t - last.t >= SAMPLE_INTERVAL;
+  const isDue = fix.t - last.t >= SAMPLE_INTERVAL;
   // Parked, the position is held, so that no reader of the track counts jitter as distance.
   if (meters < jitterRadiusM(fix)) return isDue ? { ...point, lat: last.lat, lon: last.lon } : null;
   return isDue || meters >= SAMPLE_DISTANCE_M ? point : null;
