@@ -19,12 +19,12 @@ import { Row } from '#ui/Stack.tsx';
 import { useKeys } from '#ui/useKeys.ts';
 
 import { Flashcard } from '../flashcard/Flashcard.tsx';
+import { KeyHints } from '../flashcard/KeyHints.tsx';
 import { MarkButtons } from '../flashcard/MarkButtons.tsx';
 import { MARKS } from '../flashcard/marks.ts';
 import { Position } from '../flashcard/Position.tsx';
 import { Swipeable } from '../flashcard/Swipeable.tsx';
 import { DeckEnd } from './DeckEnd.tsx';
-import { KeyHints } from './KeyHints.tsx';
 import { useDeckRun } from './useDeckRun.ts';
 
 interface Props {
@@ -33,6 +33,8 @@ interface Props {
   startAt?: DeckPlace;
   onMove?: (place: DeckPlace) => void;
 }
+
+const KEY_HINTS = ['Space flips', '← → move', '1 Review', '2 Known', 'Z undoes'];
 
 const newSeed = () => Math.floor(Math.random() * 2 ** 31);
 
@@ -54,20 +56,43 @@ export function DeckPlayer({ cards, statuses, startAt = DECK_START, onMove }: Pr
   );
 
   const footer = (
-    <Row>
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous card"
-        disabled={run.index === 0}
-        onPress={() => step(-1)}
-      />
-      <MarkButtons status={status} disabled={!card} onMark={mark} />
-      <IconButton icon={ChevronRight} label="Next card" disabled={!card} onPress={() => step(1)} />
-    </Row>
+    <>
+      <Row>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous card"
+          disabled={run.index === 0}
+          onPress={() => step(-1)}
+        />
+        <MarkButtons status={status} disabled={!card} onMark={mark} />
+        <IconButton
+          icon={ChevronRight}
+          label="Next card"
+          disabled={!card}
+          onPress={() => step(1)}
+        />
+      </Row>
+      <KeyHints hints={KEY_HINTS} />
+    </>
   );
 
   return (
     <Screen layout="fill" footer={footer}>
+      <Row>
+        <Position label="Position in the deck" index={run.index} total={run.cards.length} />
+        <IconButton icon={Undo2} label="Undo last mark" disabled={!canUndo} onPress={undo} />
+      </Row>
+      <Swipeable position={run.index} onSwipe={step}>
+        {card ? (
+          <Flashcard card={card} status={status} revealed={run.revealed} onFlip={flip} />
+        ) : (
+          <DeckEnd
+            empty={run.cards.length === 0}
+            progress={tally(cards, statuses)}
+            onRestart={restart}
+          />
+        )}
+      </Swipeable>
       <Row wrap>
         <Chip
           label="Shuffle"
@@ -84,22 +109,6 @@ export function DeckPlayer({ cards, statuses, startAt = DECK_START, onMove }: Pr
           onPress={() => restart({ reviewOnly: !reviewOnly })}
         />
       </Row>
-      <Header>
-        <IconButton icon={Undo2} label="Undo last mark" disabled={!canUndo} onPress={undo} />
-      </Header>
-      <Position label="Position in the deck" index={run.index} total={run.cards.length} />
-      <Swipeable position={run.index} onSwipe={step}>
-        {card ? (
-          <Flashcard card={card} status={status} revealed={run.revealed} onFlip={flip} />
-        ) : (
-          <DeckEnd
-            empty={run.cards.length === 0}
-            progress={tally(cards, statuses)}
-            onRestart={restart}
-          />
-        )}
-      </Swipeable>
-      <KeyHints />
     </Screen>
   );
 }

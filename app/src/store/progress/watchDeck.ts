@@ -1,0 +1,28 @@
+import type { Card, Deck, DeckPlace, Statuses } from '@checkride/core/study';
+import { combineLatest, type Observable } from 'rxjs';
+
+import { findCards, findDeck } from '../cards/findCards.ts';
+import { readSetting } from '../settings/setting.ts';
+import type { Store } from '../Store.ts';
+import { deckPlaceSetting } from './deckPlaceSetting.ts';
+import { watchStatuses } from './watchProgress.ts';
+
+/** A deck and the place where it was left, as they are now, with statuses that stay live. */
+export function watchDeck(
+  store: Store,
+  id: string,
+): Observable<{ deck: Deck | undefined; place: DeckPlace; statuses: Statuses }> {
+  return combineLatest({
+    deck: findDeck(store, id),
+    place: readSetting(store, deckPlaceSetting(id)),
+    statuses: watchStatuses(store, { categoryId: id }),
+  });
+}
+
+/** Some cards as they are now, with statuses that stay live. */
+export function watchCards(
+  store: Store,
+  ids: string[],
+): Observable<{ cards: Card[]; statuses: Statuses }> {
+  return combineLatest({ cards: findCards(store, ids), statuses: watchStatuses(store, { ids }) });
+}
