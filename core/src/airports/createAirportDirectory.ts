@@ -6,7 +6,7 @@ export const MAX_QUERY_LENGTH = 80;
 const MAX_RESULTS = 20;
 
 export interface AirportDirectory {
-  size: number;
+  all: readonly Airport[];
   sources: readonly AirportSource[];
   /** By ICAO or FAA code, in any letter case. `KS50`, as many pilots type it, finds `S50`. */
   find: (code: string) => Airport | undefined;
@@ -62,7 +62,7 @@ export function createAirportDirectory(list: AirportList): AirportDirectory {
   }
 
   return {
-    size: airports.length,
+    all: airports,
     sources,
     find,
     search,

@@ -25,3 +25,11 @@ export {
   maskPost,
   maskThread,
 } from './rules.ts';
+export {
+  REPORT_KINDS,
+  stationReportSchema,
+  weatherAnswerSchema,
+  weatherParamsSchema,
+  weatherQuerySchema,
+} from './weather.ts';
+export type { AirportReport, ReportKind, StationReport, WeatherAnswer } from './weather.ts';

@@ -1,14 +1,18 @@
+import type { AirportWeather } from '@checkride/core/weather';
 import { defineSchema, field } from '../defineSchema.ts';
 
-export interface WeatherRecord {
+/** Reports are kept as text and decoded when shown, so that a better decoder reaches old ones too. */
+export interface WeatherRecord extends AirportWeather {
+  /** The airport's code. */
   id: string;
-  fetchedAt: number;
 }
 
 export const weatherSchema = defineSchema<WeatherRecord>({
   version: 0,
   properties: {
     id: field.id,
-    fetchedAt: field.time,
+    reports: { type: 'array', items: { type: 'object' } },
+    unavailable: field.texts,
+    receivedAt: field.time,
   },
 });

@@ -1,0 +1,28 @@
+export {
+  receiveWeather,
+  reportFor,
+  type AirportWeather,
+  type WeatherReport,
+} from './AirportWeather.ts';
+export { decodeMetar, type Metar } from './decodeMetar.ts';
+export { decodeTaf, type TimeSpan } from './decodeTaf.ts';
+export {
+  capitalise,
+  describeCeiling,
+  describeConditions,
+  describeVisibility,
+  describeWind,
+  formatFeet,
+} from './describeConditions.ts';
+export { explainReport, type ExplainedGroup } from './explain/explainReport.ts';
+export type { FlightCategory } from './flightCategory.ts';
+export { forecastTimeline, type TimelineEntry, type TimelineSpan } from './forecastTimeline.ts';
+export { formatAge, formatReportTime, freshnessOf } from './freshness.ts';
+export { formatComponent, runwayWinds, type EndWind } from './runwayWinds.ts';
+export {
+  LOOK_AHEAD_HOURS,
+  weighConditions,
+  weighCrosswind,
+  weighForecast,
+  type Finding,
+} from './weighWeather.ts';
