@@ -26,7 +26,11 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single' },
-  experiments: { reactCompiler: true },
+  experiments: {
+    reactCompiler: true,
+    // Without this, all code that two lazy screens share is loaded at launch on the web.
+    chunking: { mode: 'granular' },
+  },
   plugins: [
     [
       'expo-splash-screen',
