@@ -1,4 +1,6 @@
 import { createNativePorts } from '@checkride/app/device/native/createNativePorts.ts';
 import { startApp } from '@checkride/app/startApp.tsx';
 
-startApp(createNativePorts());
+import { withStandIns } from './withStandIns.ts';
+
+startApp(withStandIns(createNativePorts()));

@@ -18,6 +18,7 @@ export function createNodeStorage(path = ':memory:'): Storage {
           close: () => promised(() => database.close()),
         };
       }),
+    isWaiting: () => false,
     hash: (text) => promised(() => hash('sha256', text)),
     newId: () => randomUUID(),
   };

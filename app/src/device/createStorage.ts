@@ -4,17 +4,19 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import type { Storage } from '#ports/Storage.ts';
 
 export function createStorage(
-  open: (name: string, onBusy?: () => void) => Promise<SQLiteDatabase>,
+  open: (name: string) => Promise<SQLiteDatabase>,
+  isWaiting: () => boolean = () => false,
 ): Storage {
   return {
-    async open(onBusy) {
-      const database = await open('checkride.db', onBusy);
+    async open() {
+      const database = await open('checkride.db');
       return {
         exec: (sql) => database.execAsync(sql),
         all: (sql, params) => database.getAllAsync(sql, params),
         close: () => database.closeAsync(),
       };
     },
+    isWaiting,
     hash: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     newId: randomUUID,
   };

@@ -9,8 +9,9 @@ export interface SqlDatabase {
 }
 
 export interface Storage {
-  /** Opens the app's database. While another browser tab holds it, calls `onBusy` and waits. */
-  open: (onBusy?: () => void) => Promise<SqlDatabase>;
+  open: () => Promise<SqlDatabase>;
+  /** Whether `open` is waiting for another browser tab to let go of the database. */
+  isWaiting: () => boolean;
   hash: (text: string) => Promise<string>;
   newId: () => string;
 }

@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useLoadable } from '#ports/useLoadable.ts';
 import { usePorts } from '#ports/usePorts.ts';
 import { openStore } from '#store/openStore.ts';
+import { resumeRecording } from '#store/tracks/resumeRecording.ts';
 import { StoreContext } from '#store/useStore.ts';
 import { Button } from '#ui/Button.tsx';
 import { describeError } from '#ui/describeError.ts';
@@ -13,17 +14,28 @@ import { EmptyState } from '#ui/EmptyState.tsx';
 
 import { Backdrop } from './Backdrop.tsx';
 
+/** A page that is reloading holds the database for a moment, which is not worth a message. */
+const RELOAD_MS = 600;
+
 /** Shows its children once the store is open, or why it is not. */
 export function StoreGate({ children }: { children: ReactNode }): ReactNode {
   const ports = usePorts();
   const [openElsewhere, setOpenElsewhere] = useState(false);
-  const opening = useLoadable(() => openStore(ports, () => setOpenElsewhere(true)));
+  const opening = useLoadable(() => openStore(ports));
   const store = opening.data;
 
   useEffect(() => {
-    const timer = setTimeout(() => void store?.purge().catch(console.warn), MINUTE);
+    if (store) return;
+    const timer = setTimeout(() => setOpenElsewhere(ports.storage.isWaiting()), RELOAD_MS);
     return () => clearTimeout(timer);
-  }, [store]);
+  }, [store, ports]);
+
+  useEffect(() => {
+    if (!store) return;
+    resumeRecording(store, ports.location).catch(console.warn);
+    const timer = setTimeout(() => void store.purge().catch(console.warn), MINUTE);
+    return () => clearTimeout(timer);
+  }, [store, ports]);
 
   if (store) return <StoreContext value={store}>{children}</StoreContext>;
   if (opening.status === 'error') {

@@ -18,10 +18,10 @@ const opened = new WeakMap<Storage, Promise<Store>>();
  * Screens and the background location task share a process, so every call with one storage gives
  * the same store. A failure changes nothing on disk, and the next call tries again.
  */
-export function openStore(ports: StorePorts, onBusy?: () => void): Promise<Store> {
+export function openStore(ports: StorePorts): Promise<Store> {
   const store =
     opened.get(ports.storage) ??
-    connect(ports, onBusy).catch((error: unknown) => {
+    connect(ports).catch((error: unknown) => {
       opened.delete(ports.storage);
       throw error;
     });
@@ -29,8 +29,8 @@ export function openStore(ports: StorePorts, onBusy?: () => void): Promise<Store
   return store;
 }
 
-async function connect({ storage, clock }: StorePorts, onBusy?: () => void): Promise<Store> {
-  const sqlite = await storage.open(onBusy);
+async function connect({ storage, clock }: StorePorts): Promise<Store> {
+  const sqlite = await storage.open();
   let close = sqlite.close;
   try {
     const database = await createRxDatabase<Collections>({

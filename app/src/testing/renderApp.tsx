@@ -5,6 +5,8 @@ import { Linking } from 'react-native';
 import { App } from '#shell/App.tsx';
 import { openStore } from '#store/openStore.ts';
 
+import { createManualLocation } from '../../../dev/standins/createManualLocation.ts';
+import { createSampleWeatherService } from '../../../dev/standins/createSampleWeatherService.ts';
 import { createNodeStorage } from '../../../dev/standins/createNodeStorage.ts';
 import { createMemoryFiles } from './createMemoryFiles.ts';
 
@@ -20,10 +22,12 @@ export async function renderApp(link, { ports: overrides = {}, seed = async (_st
   const ports = {
     clock: { now: () => Date.now() },
     files: createMemoryFiles(),
+    location: createManualLocation(),
     network: { isOnline: () => true, subscribe: () => () => {} },
     sharing: { shareText: jest.fn(async () => {}), print: jest.fn(async () => {}) },
     storage: createNodeStorage(),
     system: { locale: 'en-US', openSettings: jest.fn(async () => {}) },
+    weather: createSampleWeatherService(),
     ...overrides,
   };
   const store = await openStore(ports);

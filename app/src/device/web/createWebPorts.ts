@@ -8,7 +8,7 @@ import { photoPicker } from '../photoPicker.ts';
 import { speech } from '../speech.ts';
 import { createLocationService } from './createLocationService.ts';
 import { files } from './files.ts';
-import { openDatabase } from './openDatabase.ts';
+import { isWaitingForLock, openDatabase } from './openDatabase.ts';
 import { reminders } from './reminders.ts';
 import { secretStore } from './secretStore.ts';
 import { sharing } from './sharing.ts';
@@ -24,7 +24,7 @@ export function createWebPorts(serverUrl: string = window.location.origin): Port
     reminders,
     sharing,
     speech,
-    storage: createStorage(openDatabase),
+    storage: createStorage(openDatabase, isWaitingForLock),
     system: { locale: navigator.language, openSettings: null },
     weather: createWeatherService(serverUrl),
   };
