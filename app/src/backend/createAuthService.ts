@@ -7,7 +7,7 @@ import type { MemberConnection } from './connectMember.ts';
 type SignIn = 'signInWithCode' | 'signInWithPassword' | 'resetPassword';
 type Update = 'refresh' | 'updateProfile' | 'acceptTerms' | 'setPassword';
 
-export function createAuthService({ keeper, call, getBackend }: MemberConnection): AuthService {
+export function createAuthService({ keeper, call, backend }: MemberConnection): AuthService {
   async function signIn(name: SignIn, input: Input<SignIn>): Promise<Result<unknown>> {
     const result = await call(name, input);
     if (result.ok) await keeper.start({ ...result.value, email: input.email.trim().toLowerCase() });
@@ -48,7 +48,7 @@ export function createAuthService({ keeper, call, getBackend }: MemberConnection
     async signOut() {
       const token = await keeper.token();
       await keeper.end();
-      await (await getBackend()).call('signOut', {}, token);
+      await backend.call('signOut', {}, token);
     },
   };
 }

@@ -26,24 +26,20 @@ export function createForumService(connection: MemberConnection): ForumService {
 
 /** Listens as whoever is signed in, starting over whenever the session changes. */
 function followSession(
-  { keeper, getBackend }: MemberConnection,
+  { keeper, backend }: MemberConnection,
   listener: (event: ForumEvent) => void,
 ): () => void {
-  let active: { token: string; stop?: () => void } | undefined;
+  let active: { token: string; stop: () => void } | undefined;
 
   function listenWith(token: string | undefined): void {
     if (token === active?.token) return;
-    active?.stop?.();
+    active?.stop();
     active = undefined;
     if (!token) return;
-    const started = { token };
-    active = started;
-    void getBackend().then((backend) => {
-      if (active !== started) return;
-      active.stop = backend.listen(token, (event) =>
-        event.type === 'signed-out' ? void keeper.expire(token) : listener(event),
-      );
-    });
+    const stop = backend.listen(token, (event) =>
+      event.type === 'signed-out' ? void keeper.expire(token) : listener(event),
+    );
+    active = { token, stop };
   }
 
   const unsubscribe = keeper.subscribe(() => listenWith(keeper.current?.token));

@@ -13,11 +13,8 @@ export interface ForumServices {
 }
 
 /** The two services over any backend, sharing one session. */
-export function forumServicesOver(
-  getBackend: () => Promise<ForumBackend>,
-  secrets: SecretStore,
-): ForumServices {
-  const connection = connectMember(getBackend, secrets);
+export function forumServicesOver(backend: ForumBackend, secrets: SecretStore): ForumServices {
+  const connection = connectMember(backend, secrets);
   return { auth: createAuthService(connection), forum: createForumService(connection) };
 }
 
@@ -25,8 +22,26 @@ export function createForumServices(options: {
   serverUrl: string;
   secrets: SecretStore;
 }): ForumServices {
-  // The client brings the contract and zod with it, which must not slow the app's launch.
-  const getBackend = async (): Promise<ForumBackend> =>
-    (await import('./createServerBackend.ts')).createServerBackend(options.serverUrl);
-  return forumServicesOver(getBackend, options.secrets);
+  return forumServicesOver(lazyServerBackend(options.serverUrl), options.secrets);
+}
+
+/** The client brings the contract and zod with it, which must not slow the app's launch. */
+function lazyServerBackend(serverUrl: string): ForumBackend {
+  const load = async (): Promise<ForumBackend> =>
+    (await import('./createServerBackend.ts')).createServerBackend(serverUrl);
+  return {
+    call: (name, input, token) =>
+      load().then(
+        (backend) => backend.call(name, input, token),
+        // On the web the code itself comes from the server.
+        () => ({ ok: false, problem: { code: 'unreachable', message: 'Check your connection.' } }),
+      ),
+    listen(token, listener) {
+      const listening = load().then(
+        (backend) => backend.listen(token, listener),
+        () => listener({ type: 'disconnected' }),
+      );
+      return () => void listening.then((stop) => stop?.());
+    },
+  };
 }

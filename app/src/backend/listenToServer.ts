@@ -9,7 +9,7 @@ import {
 import type { LiveListener } from './ForumBackend.ts';
 
 const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 10_000;
+const LONGEST_RETRY_MS = 5000;
 const SILENCE_MS = 1.5 * LIVE.heartbeatMs;
 
 /**

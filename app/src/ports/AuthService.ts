@@ -20,19 +20,19 @@ export interface AuthService {
   getState: () => AuthState;
   subscribe: (onChange: () => void) => () => void;
 
-  sendCode(input: Input<'sendCode'>): Outcome;
+  sendCode: (input: Input<'sendCode'>) => Outcome;
   /** Also signs up. */
-  signInWithCode(input: Input<'signInWithCode'>): Outcome;
-  signInWithPassword(input: Input<'signInWithPassword'>): Outcome;
+  signInWithCode: (input: Input<'signInWithCode'>) => Outcome;
+  signInWithPassword: (input: Input<'signInWithPassword'>) => Outcome;
   /** Signs in here, and out everywhere else. */
-  resetPassword(input: Input<'resetPassword'>): Outcome;
+  resetPassword: (input: Input<'resetPassword'>) => Outcome;
   /** Extends the session and reloads the account. */
-  refresh(): Outcome;
+  refresh: () => Outcome;
   /** Forgets the session at once, even when the server cannot be told. */
-  signOut(): Promise<void>;
+  signOut: () => Promise<void>;
 
-  updateProfile(input: Input<'updateProfile'>): Outcome;
-  acceptTerms(): Outcome;
-  setPassword(input: Input<'setPassword'>): Outcome;
-  deleteAccount(): Outcome;
+  updateProfile: (input: Input<'updateProfile'>) => Outcome;
+  acceptTerms: () => Outcome;
+  setPassword: (input: Input<'setPassword'>) => Outcome;
+  deleteAccount: () => Outcome;
 }

@@ -15,5 +15,5 @@ type ForumCalls = { [Name in ForumCall]: (input: Input<Name>) => Promise<Result<
 /** The forum, as whoever is signed in to the `AuthService`. */
 export interface ForumService extends ForumCalls {
   /** Reconnects and catches up by itself, until the returned function is called. */
-  subscribe(listener: (event: ForumEvent) => void): () => void;
+  subscribe: (listener: (event: ForumEvent) => void) => () => void;
 }

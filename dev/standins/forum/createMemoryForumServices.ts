@@ -19,5 +19,5 @@ export function createMemoryForumServices(
   backend = createMemoryBackend(Date, showCode),
   secrets = createMemorySecretStore(),
 ): ForumServices {
-  return forumServicesOver(() => Promise.resolve(backend), secrets);
+  return forumServicesOver(backend, secrets);
 }

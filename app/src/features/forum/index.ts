@@ -1,0 +1,14 @@
+export { AccountScreen } from './account/AccountScreen.tsx';
+export { BlockedScreen } from './account/BlockedScreen.tsx';
+export { DeleteAccountScreen } from './account/DeleteAccountScreen.tsx';
+export { PasswordScreen } from './account/PasswordScreen.tsx';
+export { ProfileScreen } from './account/ProfileScreen.tsx';
+export { BoardScreen } from './board/BoardScreen.tsx';
+export { NewThreadScreen } from './board/NewThreadScreen.tsx';
+export { ForumProvider } from './data/ForumProvider.tsx';
+export { ForumHomeScreen } from './home/ForumHomeScreen.tsx';
+export { BannedScreen } from './moderation/BannedScreen.tsx';
+export { ModerationScreen } from './moderation/ModerationScreen.tsx';
+export { ForumSearchScreen } from './search/ForumSearchScreen.tsx';
+export { TermsScreen } from './terms/TermsScreen.tsx';
+export { ThreadScreen } from './thread/ThreadScreen.tsx';
