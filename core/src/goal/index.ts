@@ -1,0 +1,2 @@
+export { daysToExam } from './daysToExam.ts';
+export { DEFAULT_MINUTES, MAX_MINUTES, type StudyGoal } from './StudyGoal.ts';
