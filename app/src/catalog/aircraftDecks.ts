@@ -6,7 +6,7 @@ import landingGear from '@checkride/content/aircraft/cessna-162/cards/landing-ge
 import limitations from '@checkride/content/aircraft/cessna-162/cards/limitations.json' with { type: 'json' };
 import powerplant from '@checkride/content/aircraft/cessna-162/cards/powerplant.json' with { type: 'json' };
 import type { BuiltInDeck } from '@checkride/core/content';
-import { shelveDeck, type Deck } from '@checkride/core/study';
+import { shelveDeck, type Card, type Deck } from '@checkride/core/study';
 
 /** The aircraft's categories, in the order of the Study menu. */
 export const aircraftDecks: readonly Deck[] = [
@@ -18,3 +18,5 @@ export const aircraftDecks: readonly Deck[] = [
   powerplant,
   flightControls,
 ].map((deck) => shelveDeck(deck as BuiltInDeck, 'aircraft', null));
+
+export const aircraftCards: readonly Card[] = aircraftDecks.flatMap(({ cards }) => cards);

@@ -4,6 +4,6 @@ export {
   duplicateKey,
   MAX_CARD_TEXT_LENGTH,
   MAX_CATEGORY_NAME_LENGTH,
-  newCardSchema,
+  cardFormSchema,
   type CardText,
 } from './ownCardRules.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { ZodType } from 'zod';
-import { cardTextSchema, categoryNameSchema, newCardSchema } from './ownCardRules.ts';
+import { cardTextSchema, categoryNameSchema, cardFormSchema } from './ownCardRules.ts';
 
 const problems = (schema: ZodType, value: unknown) =>
   schema.safeParse(value).error?.issues.map(({ path, message }) => [...path, message]) ?? [];
@@ -41,7 +41,12 @@ describe('a card', () => {
 
   it('cannot repeat a question of its category', () => {
     expect(
-      problems(newCardSchema(['What is VX?']), { question: 'what is  vx?', answer: '57' }),
+      problems(cardFormSchema(['What is VX?']), { question: 'what is  vx?', answer: '57' }),
     ).toEqual([['question', 'This category already has a card with this question.']]);
+  });
+
+  it('may keep its question when it is edited', () => {
+    const schema = cardFormSchema(['What is VX?'], 'What is VX?');
+    expect(problems(schema, { question: 'What is Vx?', answer: '57' })).toEqual([]);
   });
 });

@@ -37,9 +37,13 @@ export function categoryNameSchema(takenNames: readonly string[]): z.ZodString {
   );
 }
 
-/** `takenQuestions` are those of the other cards in the category. */
-export function newCardSchema(takenQuestions: readonly string[]): typeof cardTextSchema {
-  const taken = new Set(takenQuestions.map(duplicateKey));
+/** A typed card may not repeat one of its category's `questions`, but an edited one may keep its own. */
+export function cardFormSchema(
+  questions: readonly string[],
+  ownQuestion = '',
+): typeof cardTextSchema {
+  const taken = new Set(questions.map(duplicateKey));
+  taken.delete(duplicateKey(ownQuestion));
   return cardTextSchema.extend({
     question: cardTextSchema.shape.question.refine(
       (question) => !taken.has(duplicateKey(question)),

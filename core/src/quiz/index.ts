@@ -1,5 +1,10 @@
 export { drawQuiz, drawRetry } from './drawQuiz.ts';
-export { CHOICES_PER_QUESTION, QUIZ_LENGTHS, type QuizLength } from './quizRules.ts';
+export {
+  CHOICES_PER_QUESTION,
+  QUIZ_LENGTHS,
+  toQuizLength,
+  USUAL_QUIZ_LENGTH,
+} from './quizRules.ts';
 export {
   choose,
   nextQuestion,

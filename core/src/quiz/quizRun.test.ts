@@ -20,14 +20,14 @@ describe('running a quiz', () => {
           (run, choices) => nextQuestion(nextQuestion(choices.reduce(choose, run))),
           quizOf(questions.length),
         );
-        const missedCardIds = questions.flatMap(([first], index) =>
+        const missedIds = questions.flatMap(([first], index) =>
           first === 'Wrong' ? [`deck-${index}`] : [],
         );
         expect(finished.index).toBe(questions.length - 1);
         expect(scoreOf(finished)).toEqual({
           total: questions.length,
-          correct: questions.length - missedCardIds.length,
-          missedCardIds,
+          correct: questions.length - missedIds.length,
+          missedIds,
         });
       }),
     );

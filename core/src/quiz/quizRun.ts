@@ -10,7 +10,7 @@ export interface QuizRun {
 export interface QuizScore {
   total: number;
   correct: number;
-  missedCardIds: string[];
+  missedIds: string[];
 }
 
 export function startQuiz(questions: readonly Question[]): QuizRun {
@@ -32,11 +32,11 @@ export function nextQuestion(run: QuizRun): QuizRun {
 
 /** The score over the questions answered so far. */
 export function scoreOf({ questions, chosen }: QuizRun): QuizScore {
-  const missedCardIds = questions
+  const missedIds = questions
     .slice(0, chosen.length)
     .filter(({ card }, index) => chosen[index] !== card.answer)
     .map(({ card }) => card.id);
-  return { total: chosen.length, correct: chosen.length - missedCardIds.length, missedCardIds };
+  return { total: chosen.length, correct: chosen.length - missedIds.length, missedIds };
 }
 
 export function percentCorrect({ correct, total }: Pick<QuizScore, 'correct' | 'total'>): number {

@@ -1,3 +1,6 @@
+import { createElement } from 'react';
+
+import { MenuHeaderButtons } from '#features/study/menu/MenuHeaderButtons.tsx';
 import { StudyMenuScreen } from '#features/study/menu/StudyMenuScreen.tsx';
 
 import { lazyScreen } from '../lazyScreen.ts';
@@ -9,7 +12,11 @@ const joinIds = (ids: string[]) => ids.join(',');
 const swipesOfItsOwn = { fullScreenGestureEnabled: false };
 
 export const cardScreens = {
-  StudyMenu: { screen: StudyMenuScreen, linking: '', options: { title: 'Study' } },
+  StudyMenu: {
+    screen: StudyMenuScreen,
+    linking: '',
+    options: { title: 'Study', headerRight: () => createElement(MenuHeaderButtons) },
+  },
   Deck: {
     screen: lazyScreen(
       async () => (await import('#features/study/deck/DeckScreen.tsx')).DeckScreen,
@@ -27,5 +34,72 @@ export const cardScreens = {
       stringify: { cardIds: joinIds },
     },
     options: { title: 'Practice', ...swipesOfItsOwn },
+  },
+  OralDecks: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/oralDecks/OralDecksScreen.tsx')).OralDecksScreen,
+    ),
+    linking: 'oral-exam',
+    options: { title: 'Oral Exam' },
+  },
+  CardSearch: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/search/CardSearchScreen.tsx')).CardSearchScreen,
+    ),
+    linking: 'search',
+    options: { title: 'Search' },
+  },
+  QuizSetup: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/quiz/QuizSetupScreen.tsx')).QuizSetupScreen,
+    ),
+    linking: 'quiz',
+    options: { title: 'Quiz setup' },
+  },
+  QuizRun: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/quiz/QuizRunScreen.tsx')).QuizRunScreen,
+    ),
+    linking: {
+      path: 'quiz/run/:categoryIds',
+      parse: { categoryIds: splitIds, questions: Number },
+      stringify: { categoryIds: joinIds },
+    },
+    options: { title: 'Quiz' },
+  },
+  QuizRetry: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/quiz/QuizRetryScreen.tsx')).QuizRetryScreen,
+    ),
+    linking: 'quiz/retry/:attemptId',
+    options: { title: 'Retry missed' },
+  },
+  QuizResult: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/quiz/QuizResultScreen.tsx')).QuizResultScreen,
+    ),
+    linking: 'quiz/result/:attemptId',
+    options: { title: 'Quiz result' },
+  },
+  MyCards: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/myCards/MyCardsScreen.tsx')).MyCardsScreen,
+    ),
+    linking: 'my-cards',
+    options: { title: 'My Cards' },
+  },
+  Category: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/myCards/CategoryScreen.tsx')).CategoryScreen,
+    ),
+    linking: 'my-cards/:categoryId',
+    options: { title: 'Category' },
+  },
+  CardEditor: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/myCards/CardEditorScreen.tsx')).CardEditorScreen,
+    ),
+    linking: 'my-cards/:categoryId/card/:cardId?',
+    options: { title: 'New card' },
   },
 };

@@ -8,7 +8,7 @@ import { written } from '../written.ts';
 export async function recountCards(store: Store, categoryId: string): Promise<void> {
   const cardCount = await store.cards.count({ selector: { categoryId } }).exec();
   const category = await store.categories.findOne(categoryId).exec();
-  if (category?.cardCount !== cardCount) await category?.incrementalPatch({ cardCount });
+  if (category?.cardCount !== cardCount) await category?.patch({ cardCount });
 }
 
 async function requireCategory(store: Store, id: string): Promise<void> {
@@ -41,7 +41,7 @@ export async function addCards(
 
 export async function updateCard(store: Store, id: string, text: CardText): Promise<void> {
   const card = await store.cards.findOne(id).exec(true);
-  await card.incrementalPatch({ ...cardTextSchema.parse(text), updatedAt: store.now() });
+  await card.patch({ ...cardTextSchema.parse(text), updatedAt: store.now() });
 }
 
 /** The undo puts the card back in its place, with its status. */

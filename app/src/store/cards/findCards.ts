@@ -1,6 +1,6 @@
 import type { Card, Deck } from '@checkride/core/study';
 
-import { aircraftDecks } from '#catalog/aircraftDecks.ts';
+import { aircraftCards, aircraftDecks } from '#catalog/aircraftDecks.ts';
 import { loadOralDecks } from '#catalog/builtInDecks.ts';
 
 import { studyGoalSetting } from '../reviews/studyGoalSetting.ts';
@@ -20,19 +20,23 @@ export async function findCards(store: Store, ids: readonly string[]): Promise<C
   const add = (cards: readonly Card[]) => cards.forEach((card) => found.set(card.id, card));
   const missing = () => wanted.filter((id) => !found.has(id));
 
-  add(aircraftDecks.flatMap(({ cards }) => cards));
+  add(aircraftCards);
   if (missing().length > 0) add(await findOwnCards(store, missing()));
   if (missing().length > 0) add((await loadStudentOralDecks(store)).flatMap(({ cards }) => cards));
   return wanted.flatMap((id) => found.get(id) ?? []);
 }
 
+export async function findOwnDeck(store: Store, id: string): Promise<Deck | undefined> {
+  const category = await store.categories.findOne(id).exec();
+  if (!category) return undefined;
+  return { id, name: category.name, cards: await loadCategoryCards(store, id) };
+}
+
 export async function findDeck(store: Store, id: string): Promise<Deck | undefined> {
   const hasId = (deck: Deck) => deck.id === id;
-  const aircraftDeck = aircraftDecks.find(hasId);
-  if (aircraftDeck) return aircraftDeck;
-
-  const category = await store.categories.findOne(id).exec();
-  return category
-    ? { id, name: category.name, cards: await loadCategoryCards(store, id) }
-    : (await loadStudentOralDecks(store)).find(hasId);
+  return (
+    aircraftDecks.find(hasId) ??
+    (await findOwnDeck(store, id)) ??
+    (await loadStudentOralDecks(store)).find(hasId)
+  );
 }

@@ -34,7 +34,3 @@ export async function loadOwnCards(store: Store): Promise<Card[]> {
 export async function findOwnCards(store: Store, ids: string[]): Promise<Card[]> {
   return toCards([...(await store.cards.findByIds(ids).exec()).values()]);
 }
-
-export function watchOwnCardCount(store: Store): Observable<number> {
-  return store.cards.count().$;
-}

@@ -7,7 +7,7 @@ import { written } from '../written.ts';
 export type Undo = () => Promise<void>;
 
 async function setStatus(store: Store, { id, categoryId, shelf }: Card, status: Mark) {
-  await store.progress.incrementalUpsert({
+  await store.progress.upsert({
     id,
     categoryId,
     shelf,
@@ -25,7 +25,7 @@ export async function markCard(store: Store, card: Card, mark: Mark): Promise<Un
   ]);
 
   return async () => {
-    if (before) await store.progress.incrementalUpsert(before);
+    if (before) await store.progress.upsert(before);
     else await written(store.progress.bulkRemove([card.id]));
     await removeReviews(store, reviewIds);
   };

@@ -1,12 +1,76 @@
+import { tally } from '@checkride/core/study';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Speech from 'lucide-react-native/icons/speech';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 
+import { aircraftCards, aircraftDecks } from '#catalog/aircraftDecks.ts';
+import { NO_PROGRESS, watchOverview } from '#store/progress/watchOverview.ts';
+import { useLiveQuery } from '#store/useLiveQuery.ts';
+import { Banner } from '#ui/Banner.tsx';
+import { Button } from '#ui/Button.tsx';
 import { Screen } from '#ui/Screen.tsx';
-import { Text } from '#ui/Text.tsx';
+import { Section } from '#ui/Section.tsx';
+import { useAppNavigation } from '#ui/useAppNavigation.ts';
+
+import { countCards } from '../flashcard/countCards.ts';
+import { AircraftHeading } from './AircraftHeading.tsx';
+import { deckIcon } from './deckIcon.ts';
+import { Tile, TileGrid } from './Tile.tsx';
+import { ZuluClock } from './ZuluClock.tsx';
 
 export function StudyMenuScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const overview = useLiveQuery(watchOverview);
+  // The tiles work without their counts, so they do not wait for them.
+  const { aircraft, oral, own } = overview.data ?? NO_PROGRESS;
+
   return (
-    <Screen>
-      <Text variant="title">Study</Text>
+    <Screen footer={<ZuluClock />}>
+      <AircraftHeading progress={tally(aircraftCards, aircraft)} />
+      {overview.status === 'error' && (
+        <Banner tone="danger" message="Your progress could not be read, so the counts show zero.">
+          <Button label="Retry" variant="outlined" onPress={overview.retry} />
+        </Banner>
+      )}
+      <Section title="Flashcards">
+        <TileGrid>
+          {aircraftDecks.map(({ id, name, cards }) => (
+            <Tile
+              key={id}
+              icon={deckIcon(id)}
+              title={name}
+              count={countCards(cards.length)}
+              progress={tally(cards, aircraft)}
+              onPress={() => navigation.navigate('Deck', { deckId: id })}
+            />
+          ))}
+          <Tile
+            icon={Speech}
+            title="Oral Exam"
+            count="By subject"
+            progress={oral}
+            onPress={() => navigation.navigate('OralDecks')}
+          />
+        </TileGrid>
+      </Section>
+      <Section title="Practice">
+        <TileGrid>
+          <Tile
+            icon={ListChecks}
+            title="Quizzes"
+            detail="Multiple choice"
+            onPress={() => navigation.navigate('QuizSetup')}
+          />
+          <Tile
+            icon={SquarePen}
+            title="My Cards"
+            count={countCards(own.total)}
+            progress={own}
+            onPress={() => navigation.navigate('MyCards')}
+          />
+        </TileGrid>
+      </Section>
     </Screen>
   );
 }

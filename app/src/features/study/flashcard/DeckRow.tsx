@@ -1,0 +1,57 @@
+import type { Tally } from '@checkride/core/study';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ListGroup } from '#ui/ListGroup.tsx';
+import { Row } from '#ui/Stack.tsx';
+import { Text } from '#ui/Text.tsx';
+import { radius, space } from '#ui/theme/tokens.ts';
+import { Touchable } from '#ui/Touchable.tsx';
+
+import { countCards } from './countCards.ts';
+import { describeProgress, TallyBar } from './TallyBar.tsx';
+
+interface Props {
+  name: string;
+  progress: Tally;
+  onPress: () => void;
+  /** A button of its own beside the row. */
+  action?: ReactNode;
+}
+
+export function DeckRow({ name, progress, onPress, action }: Props): ReactNode {
+  const count = countCards(progress.total);
+  return (
+    <ListGroup>
+      <Row gap="none">
+        <Touchable
+          aria-label={`${name}, ${count}, ${describeProgress(progress)}`}
+          onPress={onPress}
+          style={styles.main}
+        >
+          <Row gap="none" spread wrap>
+            <Text strong style={styles.name}>
+              {name}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {count}
+            </Text>
+          </Row>
+          <TallyBar progress={progress} />
+        </Touchable>
+        {action}
+      </Row>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+  },
+  name: { flexShrink: 1, maxWidth: '100%', paddingRight: space.sm },
+});

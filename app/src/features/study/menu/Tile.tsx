@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '#ui/Card.tsx';
+import type { Glyph } from '#ui/Icon.tsx';
+import { IconTile } from '#ui/IconTile.tsx';
+import { Row } from '#ui/Stack.tsx';
+import { Text } from '#ui/Text.tsx';
+import { column, space } from '#ui/theme/tokens.ts';
+import { useFontScale } from '#ui/theme/useFontScale.ts';
+
+import { describeProgress, TallyBar, type Progress } from '../flashcard/TallyBar.tsx';
+
+const MIN_COLUMN_WIDTH = 150;
+
+interface Props {
+  icon: Glyph;
+  title: string;
+  /** How much it holds, such as `27 cards`. */
+  count?: string;
+  detail?: string;
+  progress?: Progress;
+  onPress: () => void;
+}
+
+/** Four, two or one to a row, since the menu's tiles come in fours. */
+function useTileBasis() {
+  const width = Math.min(useWindowDimensions().width, column.maxWidth);
+  const fitting = width / (MIN_COLUMN_WIDTH * useFontScale());
+  if (fitting >= 4) return '21%';
+  return fitting >= 2 ? '40%' : '100%';
+}
+
+export function Tile({ icon, title, count, detail, progress, onPress }: Props): ReactNode {
+  const flexBasis = useTileBasis();
+  const label = [title, count, detail, progress && describeProgress(progress)].filter(Boolean);
+  return (
+    <Card aria-label={label.join(', ')} onPress={onPress} style={[styles.tile, { flexBasis }]}>
+      <Row spread>
+        <IconTile icon={icon} size={32} />
+        <Text variant="caption" tone="muted" style={styles.count}>
+          {count}
+        </Text>
+      </Row>
+      <Text variant="small" strong style={styles.title}>
+        {title}
+      </Text>
+      {progress ? (
+        <TallyBar progress={progress} />
+      ) : (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function TileGrid({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: { flexGrow: 1, gap: space.xs, padding: space.md },
+  count: { flexShrink: 1, textAlign: 'right' },
+  title: { flexGrow: 1, marginTop: space.xs },
+});

@@ -1,0 +1,68 @@
+import type { Certificate } from '@checkride/core/content';
+import { tally } from '@checkride/core/study';
+import type { ReactNode } from 'react';
+
+import { watchOralDecks } from '#store/progress/watchDeck.ts';
+import { studyGoalSetting } from '#store/reviews/studyGoalSetting.ts';
+import { readSetting, writeSetting } from '#store/settings/setting.ts';
+import { useLiveQuery } from '#store/useLiveQuery.ts';
+import { useStore } from '#store/useStore.ts';
+import { ChoiceGroup, type Choice } from '#ui/ChoiceGroup.tsx';
+import { Loaded } from '#ui/Loaded.tsx';
+import { Screen } from '#ui/Screen.tsx';
+import { Section } from '#ui/Section.tsx';
+import { Text } from '#ui/Text.tsx';
+import { useAction } from '#ui/useAction.ts';
+import { useAppNavigation } from '#ui/useAppNavigation.ts';
+
+import { countCards } from '../flashcard/countCards.ts';
+import { DeckRow } from '../flashcard/DeckRow.tsx';
+
+const CERTIFICATES: Choice<Certificate>[] = [
+  { value: 'sport', label: 'Sport pilot' },
+  { value: 'private', label: 'Private pilot' },
+];
+
+export function OralDecksScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const store = useStore();
+  const oral = useLiveQuery(watchOralDecks);
+  const choose = useAction(async (certificate: Certificate) => {
+    const goal = await readSetting(store, studyGoalSetting);
+    await writeSetting(store, studyGoalSetting, { ...goal, certificate });
+  }, 'Your certificate could not be saved.');
+
+  return (
+    <Screen>
+      <Loaded value={oral}>
+        {({ certificate, decks, statuses }) => (
+          <>
+            <Section title="Your checkride">
+              <ChoiceGroup
+                label="Certificate"
+                choices={CERTIFICATES}
+                value={certificate}
+                onChange={choose.run}
+              />
+              <Text variant="caption" tone="muted">
+                {certificate
+                  ? 'Cards for the other certificate are left out of decks, quizzes and search.'
+                  : 'Some rules differ. Until you choose, you see only the cards that hold for both.'}
+              </Text>
+            </Section>
+            <Section title={`Decks · ${countCards(decks.flatMap(({ cards }) => cards).length)}`}>
+              {decks.map(({ id, name, cards }) => (
+                <DeckRow
+                  key={id}
+                  name={name}
+                  progress={tally(cards, statuses)}
+                  onPress={() => navigation.navigate('Deck', { deckId: id })}
+                />
+              ))}
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
