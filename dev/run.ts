@@ -11,6 +11,9 @@ import { startDevServer } from './server.ts';
 const APP_PORT = '8081';
 const APP_URL = `http://localhost:${APP_PORT}`;
 
+// No calls to Expo's servers, and one bundle, so that every screen also opens offline.
+const EXPO_DEFAULTS = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_NO_METRO_LAZY: '1' };
+
 /** This computer's address on the local network, for a phone to call. */
 function lanAddress(): string {
   const address =
@@ -30,7 +33,7 @@ async function runExpo(lan: boolean, env: Record<string, string>): Promise<numbe
     [cli, 'start', '--web', lan ? '--lan' : '--localhost', '--port', APP_PORT],
     {
       cwd: import.meta.dirname,
-      env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...process.env, ...env },
+      env: { ...EXPO_DEFAULTS, ...process.env, ...env },
       stdio: 'inherit',
     },
   );

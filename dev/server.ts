@@ -5,8 +5,10 @@ import path from 'node:path';
 import { createSmtpMailer } from '@checkride/server/mail/createSmtpMailer.ts';
 import { readSettings } from '@checkride/server/readSettings.ts';
 import { startServer, type RunningServer } from '@checkride/server/startServer.ts';
+import { createFeedSource } from '@checkride/server/weather/createFeedSource.ts';
 
 import { createDatabaseIfMissing, devDatabaseUrl } from './postgres.ts';
+import { createSampleWeatherSource } from './standins/createSampleWeatherSource.ts';
 import { startInbox } from './standins/startInbox.ts';
 
 const SECRET_FILE = path.join(import.meta.dirname, '.cache/auth-secret');
@@ -29,6 +31,9 @@ export async function startDevServer(host: string, webAppUrl: string): Promise<R
   const server = await startServer({
     ...settings,
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    weatherSource: settings.weatherSourceUrl
+      ? createFeedSource(settings.weatherSourceUrl)
+      : createSampleWeatherSource(),
     clock: Date,
   });
   return { ...server, close: () => server.close().then(() => inbox.close()) };

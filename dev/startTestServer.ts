@@ -8,6 +8,7 @@ import {
 } from '@checkride/server/startServer.ts';
 
 import { createThrowawayDatabase } from './postgres.ts';
+import { createSampleWeatherSource } from './standins/createSampleWeatherSource.ts';
 import { startInbox, type Inbox } from './standins/startInbox.ts';
 
 export const TEST_SECRET = 'only-for-tests-0123456789-abcdefghijklmnop';
@@ -31,6 +32,7 @@ export async function startTestServer(options: Partial<StartOptions> = {}): Prom
     const server = await startServer({
       host: '127.0.0.1',
       mailer: createSmtpMailer(inbox.url, 'forum@checkride.test'),
+      weatherSource: createSampleWeatherSource(options.clock),
       clock: Date,
       publicUrl: 'http://localhost:8081',
       authSecret: TEST_SECRET,

@@ -23,6 +23,8 @@ import { serveOpenApi } from './http/serveOpenApi.ts';
 import { isScreenLink, serveWebApp } from './http/serveWebApp.ts';
 import type { Mailer } from './mail/Mailer.ts';
 import { repeat } from './repeat.ts';
+import { weatherPlugin } from './weather/weatherPlugin.ts';
+import type { WeatherSource } from './weather/WeatherSource.ts';
 
 const CLEAN_UP_MS = 600_000;
 
@@ -32,6 +34,7 @@ export interface ServerOptions {
   /** The same database, for the one connection that listens outside the pool. */
   databaseUrl: string;
   mailer: Mailer;
+  weatherSource: WeatherSource;
   clock: Clock;
   /** Where people open the web app. */
   publicUrl: string;
@@ -76,6 +79,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     addRoutes(signIn, services, signInHandlers(services));
     done();
   });
+  await server.register(weatherPlugin, { db, source: options.weatherSource, clock });
   repeat(server, 'clean up', CLEAN_UP_MS, () => deleteExpired(db, new Date(clock.now())));
 
   server.get('/api/health', { logLevel: 'warn' }, async () => {

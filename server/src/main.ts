@@ -5,6 +5,9 @@ import { describeError } from './describeError.ts';
 import { createSmtpMailer } from './mail/createSmtpMailer.ts';
 import { readSettings } from './readSettings.ts';
 import { startServer } from './startServer.ts';
+import { createFeedSource } from './weather/createFeedSource.ts';
+
+const AVIATION_WEATHER_CENTER = 'https://aviationweather.gov/data/cache/';
 
 const webRoot = path.join(import.meta.dirname, '../../app/dist');
 
@@ -16,6 +19,7 @@ try {
   const server = await startServer({
     ...settings,
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    weatherSource: createFeedSource(settings.weatherSourceUrl ?? AVIATION_WEATHER_CENTER),
     clock: Date,
     webRoot: isBuilt ? webRoot : undefined,
   });
