@@ -37,6 +37,19 @@ export default defineConfig(
     },
   },
   {
+    files: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExpressionStatement > CallExpression:matches([callee.name=assert], [callee.property.name=assert])',
+          message: 'fast-check’s assert returns a promise. Await it, or the test checks nothing.',
+        },
+      ],
+    },
+  },
+  {
     files: ['{core,app}/src/**'],
     ignores: [...tests, 'app/src/device/web/**'],
     rules: {

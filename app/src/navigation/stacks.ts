@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { forumLayout } from './forumLayout.tsx';
 import { cardScreens } from './screens/cardScreens.ts';
 import { cockpitScreens } from './screens/cockpitScreens.ts';
 import { forumScreens } from './screens/forumScreens.ts';
@@ -38,5 +39,6 @@ export const WeatherStack = createNativeStackNavigator({
 export const ForumStack = createNativeStackNavigator({
   ...stackDefaults,
   initialRouteName: 'ForumHome',
+  layout: forumLayout,
   screens: forumScreens,
 });

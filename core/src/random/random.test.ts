@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 
 import { seededRandom, shuffle } from './index.ts';
 
-test('a shuffle keeps every item, and repeats with its seed', () => {
-  fc.assert(
+test('a shuffle keeps every item, and repeats with its seed', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.nat()), fc.integer(), (items, seed) => {
       const shuffled = shuffle(items, seededRandom(seed));
       expect(shuffled.toSorted()).toEqual(items.toSorted());
