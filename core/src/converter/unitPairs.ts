@@ -11,6 +11,8 @@ export interface UnitPair {
   /** second = (first − offset) × factor. Fuel's factor is the density that the pilot picks. */
   factor: number | 'fuelDensity';
   offset?: number;
+  /** Whether values below zero make sense: an elevation, an arm or a temperature. */
+  signed?: boolean;
 }
 
 const METERS = { name: 'Meters', symbol: 'm' };
@@ -21,7 +23,12 @@ const LITERS = { name: 'Liters', symbol: 'L' };
 const STATUTE_MILES_PER_NM = 1.15078;
 
 export const UNIT_PAIRS = {
-  'ft-m': { first: { name: 'Feet', symbol: 'ft' }, second: METERS, factor: METERS_PER_FOOT },
+  'ft-m': {
+    first: { name: 'Feet', symbol: 'ft' },
+    second: METERS,
+    factor: METERS_PER_FOOT,
+    signed: true,
+  },
   'nm-sm': {
     first: NAUTICAL_MILES,
     second: { name: 'Statute miles', symbol: 'SM' },
@@ -32,7 +39,7 @@ export const UNIT_PAIRS = {
     second: { name: 'Kilometers', symbol: 'km' },
     factor: METERS_PER_NM / 1000,
   },
-  'in-m': { first: { name: 'Inches', symbol: 'in' }, second: METERS, factor: 0.0254 },
+  'in-m': { first: { name: 'Inches', symbol: 'in' }, second: METERS, factor: 0.0254, signed: true },
   'lb-kg': { first: POUNDS, second: { name: 'Kilograms', symbol: 'kg' }, factor: 0.45359237 },
   'gal-l': { first: US_GALLONS, second: LITERS, factor: 3.785411784 },
   'impgal-l': {
@@ -45,6 +52,7 @@ export const UNIT_PAIRS = {
     second: { name: 'Celsius', symbol: '°C' },
     factor: 5 / 9,
     offset: 32,
+    signed: true,
   },
   'inhg-hpa': {
     first: { name: 'Inches of mercury', symbol: 'inHg' },

@@ -10,9 +10,6 @@ const SMALLEST_SPAN_NM = 0.5;
 const WIDEST_TO_SCALE_NM = 2000;
 
 export interface MapFrame {
-  center: Position;
-  /** Everything in the plot lies within this distance of `center`. */
-  radiusNm: number;
   project: (position: Position) => Point;
   /** Null when the plot covers so much of the globe that no one scale is true. */
   scaleBar: { nm: number; length: number } | null;
@@ -48,8 +45,7 @@ function projectionAround(center: Position): (position: Position) => Point {
 
 /** Frames one or more positions, north up, at one scale in both directions. */
 export function fitMap(positions: readonly Position[], size: Size, margin: number): MapFrame {
-  const center = meanPosition(positions);
-  const toNm = projectionAround(center);
+  const toNm = projectionAround(meanPosition(positions));
   let [west, east, south, north] = [Infinity, -Infinity, Infinity, -Infinity];
   for (const position of positions) {
     const { x, y } = toNm(position);
@@ -68,8 +64,6 @@ export function fitMap(positions: readonly Position[], size: Size, margin: numbe
   const isToScale = Math.max(east - west, north - south) <= WIDEST_TO_SCALE_NM;
 
   return {
-    center,
-    radiusNm: Math.hypot(size.width, size.height) / 2 / scale + Math.hypot(middle.x, middle.y),
     project(position) {
       const { x, y } = toNm(position);
       return {

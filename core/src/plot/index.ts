@@ -1,3 +1,3 @@
 export { fitMap, type MapFrame } from './fitMap.ts';
 export { axisFor } from './scales.ts';
-export { linePath, withoutOverlaps, type Size } from './shapes.ts';
+export { linePath, withoutOverlaps, type Point, type Size } from './shapes.ts';

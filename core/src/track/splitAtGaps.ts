@@ -4,6 +4,8 @@ import type { TrackPoint } from './TrackPoint.ts';
 /** Several samples missed in a row: where the airplane went in between is not known. */
 const GAP = 30 * SECOND;
 
+const isGap = (before: { t: number }, after: { t: number }) => after.t - before.t > GAP;
+
 /** Cuts a list between every two neighbours that `isBreak` holds apart. */
 export function splitWhere<T>(items: readonly T[], isBreak: (a: T, b: T) => boolean): T[][] {
   const runs: T[][] = [];
@@ -20,5 +22,15 @@ export function splitWhere<T>(items: readonly T[], isBreak: (a: T, b: T) => bool
 export function splitAtGaps<Point extends Pick<TrackPoint, 't'>>(
   points: readonly Point[],
 ): Point[][] {
-  return splitWhere(points, (a, b) => b.t - a.t > GAP);
+  return splitWhere(points, isGap);
+}
+
+/** The points on either side of each gap. */
+export function gapsIn(points: readonly TrackPoint[]): [TrackPoint, TrackPoint][] {
+  const gaps: [TrackPoint, TrackPoint][] = [];
+  points.forEach((after, index) => {
+    const before = points[index - 1];
+    if (before && isGap(before, after)) gaps.push([before, after]);
+  });
+  return gaps;
 }

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { createInterface } from 'node:readline';
+import { DatabaseSync } from 'node:sqlite';
 import { firstValueFrom } from 'rxjs';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { fixAt, TAKEOFF } from '../../../../core/src/track/testing/fixAt.ts';
@@ -18,6 +19,20 @@ function databaseFile() {
   const folder = mkdtempSync(`${tmpdir()}/checkride-track-`);
   onTestFinished(() => rmSync(folder, { recursive: true }));
   return `${folder}/store.db`;
+}
+
+/** Makes SQLite itself refuse every write of points, until the returned function is called. */
+function refuseWrites(path) {
+  const database = new DatabaseSync(path);
+  onTestFinished(() => database.close());
+  const { name } = database
+    .prepare(`SELECT name FROM sqlite_schema WHERE type = 'table' AND name LIKE 'trackPoints%'`)
+    .get();
+  for (const write of ['INSERT', 'UPDATE']) {
+    database.exec(`CREATE TRIGGER no_${write} AFTER ${write} ON "${name}"
+      BEGIN SELECT RAISE(ABORT, 'Full'); END`);
+  }
+  return () => database.exec('DROP TRIGGER no_INSERT; DROP TRIGGER no_UPDATE');
 }
 
 /** Every fifth second from `from` to `to`: at 40 m/s, each one's fix becomes a point. */
@@ -151,16 +166,17 @@ describe('in flight', () => {
   });
 
   test('a full disk is reported, refuses Stop, and loses nothing once there is room', async () => {
-    const app = await launch();
+    const path = databaseFile();
+    const app = await launch({ path });
     await app.recorder.start();
     await app.fly(0, 50);
 
-    const full = vi.spyOn(app.store.trackPoints, 'bulkUpsert').mockRejectedValue(new Error('Full'));
+    const makeRoom = refuseWrites(path);
     await app.fly(55, 400);
     await expect(app.recorder.stop()).rejects.toThrow('Full');
     expect(await app.state()).toMatchObject({ recording: { writeFailed: true } });
 
-    full.mockRestore();
+    makeRoom();
     await app.fly(405, 410);
     expect(await app.state()).toMatchObject({ recording: { writeFailed: false } });
     expect(await app.secondsOf(await app.recorder.stop())).toEqual(seconds(0, 410));

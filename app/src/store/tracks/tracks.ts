@@ -1,7 +1,9 @@
-import { map, type Observable } from 'rxjs';
+import type { TrackPoint } from '@checkride/core/track';
+import { combineLatest, map, type Observable } from 'rxjs';
 import type { Store } from '../Store.ts';
 import { toRecords } from '../toRecords.ts';
 import { written } from '../written.ts';
+import { readPoints } from './trackPoints.ts';
 import type { TrackRecord } from './trackSchema.ts';
 
 /** Newest first. */
@@ -10,8 +12,15 @@ export function watchTracks(store: Store, state: TrackRecord['state']): Observab
   return query.$.pipe(map(toRecords));
 }
 
-export function watchTrack(store: Store, id: string): Observable<TrackRecord | null> {
-  return store.tracks.findOne(id).$.pipe(map((track) => track?.toJSON() ?? null));
+/** Follows a track's record. Its points are read once, since a saved track's never change. */
+export function watchTrack(
+  store: Store,
+  id: string,
+): Observable<{ track: TrackRecord | null; points: TrackPoint[] }> {
+  return combineLatest({
+    track: store.tracks.findOne(id).$.pipe(map((track) => track?.toJSON() ?? null)),
+    points: readPoints(store, id),
+  });
 }
 
 export async function updateTrack(
