@@ -94,7 +94,7 @@ export function panelFace(): Svg {
   return layers(
     path(FACE, material('panel')),
     path(FACE, material('grain')),
-    // Stacked strokes make the glareshield's shadow: a blur this large takes minutes to render.
+    // Stacked strokes make the glareshield's shadow.
     clipped(
       'face',
       path(FACE, '#000'),

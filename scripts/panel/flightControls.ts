@@ -3,13 +3,24 @@ import { centreOf } from '@checkride/core/drills';
 import { KEY_FACE, label, plate, screw } from './hardware.ts';
 import { boxOf, CENTRE_LINE } from './layout.ts';
 import { material, shadow } from './materials.ts';
-import { at, centred, circle, layers, path, rect, series, stroke, type Svg, text } from './svg.ts';
+import {
+  at,
+  centred,
+  circle,
+  group,
+  layers,
+  path,
+  rect,
+  series,
+  stroke,
+  type Svg,
+  text,
+} from './svg.ts';
 
 const PEDAL = 'M-15 -30H15Q19 -30 19.5 -25L21 -2L17 26H-17L-21 -2L-19.5 -25Q-19 -30 -15 -30Z';
-const CUT_OUTS = [-1, 1].map((side) => {
-  const [inner, outer] = [2.5 * side, 15 * side];
-  return `M${inner} -22q0 -3 ${3 * side} -3H${outer - 3 * side}q${3 * side} 0 ${3 * side} 3V-10q0 3 ${-3 * side} 3H${inner + 3 * side}q${-3 * side} 0 ${-3 * side} -3ZM${inner} 7q0 -3 ${3 * side} -3H${outer - 3 * side}q${3 * side} 0 ${2.6 * side} 3l${-1.2 * side} 9q${-0.4 * side} 3 ${-3 * side} 3H${inner + 3 * side}q${-3 * side} 0 ${-3 * side} -3Z`;
-});
+const cutOut = (x: number, y: number, height: number): string =>
+  `M${x + 3} ${y}h6q3 0 3 3v${height - 6}q0 3 -3 3h-6q-3 0 -3 -3v${6 - height}q0 -3 3 -3Z`;
+const CUT_OUTS = [-14.5, 2.5].flatMap((x) => [cutOut(x, -25, 18), cutOut(x, 4, 15)]);
 
 function pedal(): Svg {
   const frame = PEDAL + CUT_OUTS.join('');
@@ -27,13 +38,23 @@ function pedal(): Svg {
 const HEAD =
   'M-11 -14H11Q14 -14 15.5 -11.5L21.5 -2Q22.7 0 21.5 2L14.5 12.5Q13 15 10 15H-10Q-13 15 -14.5 12.5L-21.5 2Q-22.7 0 -21.5 -2L-15.5 -11.5Q-14 -14 -11 -14Z';
 const GRIP =
-  'M-14 8C-10 24 -13.5 38 -13 52C-12.5 62 -12 66 -17 73Q-20 81 -10 82.5H10Q20 81 17 73C12 66 12.5 62 13 52C13.5 38 10 24 14 8Z';
+  'M-15 8C-9 22 -13 34 -13.5 48C-14 58 -11 66 -13 72Q-19 82 -6 83H9Q21 82 17 74C11 66 13.5 58 13.5 48C13 34 9 22 15 8Z';
+
+/** Bends forward from the foot of the grip, into the tube that runs under the panel. */
+const ELBOW = 'M-22 46Q-15 70 -2 74';
 
 /** Drawn about the trim switch on its head. */
 function stick(): Svg {
   return layers(
-    path('M-36 2H-24L2 62L-11 72Z', material('tube')),
-    path('M-21.5 46L-7 39.5L6 68L-11 76Z', material('grip')),
+    group(
+      { transform: 'translate(-38 1) skewX(19.5)' },
+      rect([-6.5, 0, 13, 47], material('tube')),
+      rect([-6.5, 0, 13, 24], material('underPanel')),
+    ),
+    series(0, 7).map((n) =>
+      at(-n * 0.3, 0, path(ELBOW, stroke(n === 0 ? '#15171a' : '#aab4c40e', 15.5 - n * 1.9))),
+    ),
+    [-2.5, 2.5].map((x) => circle(x - 20, 51 - x * 0.35, 0.8, material('chrome'))),
     shadow(3, path(GRIP, '#000')),
     path(GRIP, stroke('#ffffff1c', 0.3, { fill: material('grip') })),
     path('M0 15V82', stroke('#00000070', 0.3)),

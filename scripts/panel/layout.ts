@@ -1,5 +1,5 @@
 import panel from '@checkride/content/aircraft/cessna-162/panel/regions.json' with { type: 'json' };
-import { centreOf, type Part, type Rect } from '@checkride/core/drills';
+import { boxAround, centreOf, type Part, type Rect, regionsOf } from '@checkride/core/drills';
 
 import { at, type Svg } from './svg.ts';
 
@@ -11,11 +11,9 @@ export const CENTRE_LINE = centreOf(BOUNDS).x;
 
 /** Items are placed by their tap regions, so the drawing and the regions cannot drift apart. */
 export function boxOf(regionId: string): Rect {
-  const region = panel.groups.flatMap(({ regions }) =>
-    regions.filter(({ id }) => id === regionId).map(({ box }) => box),
-  )[0];
+  const region = regionsOf(panel).find(({ id }) => id === regionId);
   if (!region) throw new Error(`regions.json has no region "${regionId}"`);
-  return region;
+  return region.box;
 }
 
 export function atCentreOf(regionId: string, ...children: (Svg | Svg[])[]): Svg {
@@ -40,5 +38,5 @@ export function boxNear(
   [width, height]: [number, number],
 ): Rect {
   const { x, y } = centreOf(boxOf(regionId));
-  return { x: x + dx - width / 2, y: y + dy - height / 2, width, height };
+  return boxAround({ x: x + dx, y: y + dy }, { width, height });
 }

@@ -24,11 +24,11 @@ const domed =
 function grain(id: string): Svg {
   const size = 24;
   const random = seededRandom(162);
-  const specks = series(1, 1500).map((n) =>
+  const specks = series(1, 3200).map((n) =>
     circle(
       random() * size,
       random() * size,
-      0.12 + random() * 0.16,
+      0.1 + random() * 0.09,
       n % 2 ? '#ffffff0a' : '#00000016',
     ),
   );
@@ -49,6 +49,7 @@ const MATERIALS = {
   pedestal: linear(0, 1, { 0: '#292c32', 14: '#42464f', 100: '#24272c' }),
   post: linear(1, 0, { 0: '#34373e', 55: '#5a5e68', 100: '#24262b' }),
   footwell: linear(0, 1, { 0: '#030304', 45: '#111317', 100: '#22252a' }),
+  underPanel: linear(0, 1, { 0: '#000000dd', 100: '#00000000' }),
   bezel: linear(0.4, 1, { 0: '#30343c', 40: '#22252b', 100: '#16181c' }),
   recess: linear(0, 1, { 0: '#050607', 90: '#16181c', 100: '#525965' }),
   key: linear(0, 1, { 0: '#4c525d', 18: '#343942', 100: '#202329' }),

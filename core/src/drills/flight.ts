@@ -1,7 +1,7 @@
 import { applyMove, restingPositions } from './cockpit.ts';
 import type { Cockpit } from './panelSchema.ts';
 import type { Move, Positions, Procedure, Step } from './procedureSchema.ts';
-import type { DrillScope, Route } from './routes.ts';
+import { branchOpenedBy, type DrillScope, type Route } from './routes.ts';
 
 /** One step that a drill asks for. */
 export interface Cue {
@@ -32,12 +32,9 @@ export function cuesOf(procedure: Procedure, route: Route, scope: DrillScope): C
   const asked = route.steps.filter((step) => scope === 'full' || step.memory);
   return asked.map((step, index) => {
     const previous = asked[index - 1];
-    const opened = procedure.branches.find(
-      ({ id }) => id === step.branch && id !== previous?.branch,
-    );
     return {
       step,
-      announcement: opened?.announcement ?? null,
+      announcement: branchOpenedBy(procedure, step)?.announcement ?? null,
       skipped: route.steps.slice(
         previous ? route.steps.indexOf(previous) + 1 : 0,
         route.steps.indexOf(step),
@@ -100,4 +97,9 @@ export function fly(cockpit: Cockpit, flight: Flight, move: Move | null): Flight
 /** As it is said aloud: `MIXTURE: IDLE CUTOFF`. */
 export function describeStep({ control, action }: Step): string {
   return `${control}: ${action}`;
+}
+
+/** As it is referred to: `step 2, MIXTURE: IDLE CUTOFF`. */
+export function nameStep(step: Step): string {
+  return `step ${step.number}, ${describeStep(step)}`;
 }

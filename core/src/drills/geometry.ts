@@ -7,6 +7,10 @@ export function centreOf({ x, y, width, height }: Rect): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+export function boxAround({ x, y }: Point, { width, height }: Size): Rect {
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
 /** Zero inside the rectangle. */
 export function distanceTo(rect: Rect, { x, y }: Point): number {
   return Math.hypot(

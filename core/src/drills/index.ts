@@ -1,16 +1,24 @@
-export { describeMove, restingPositions } from './cockpit.ts';
+export {
+  boxOfControl,
+  controlAt,
+  controlsIn,
+  describeMove,
+  restingPositions,
+  workingArea,
+} from './cockpit.ts';
 export {
   type Cue,
   cuesOf,
   describeStep,
   type Flight,
   fly,
-  type Mistake,
+  nameStep,
   nextCue,
   openMistake,
   startFlight,
 } from './flight.ts';
 export {
+  boxAround,
   centreOf,
   enclosing,
   itemAt,
@@ -34,10 +42,12 @@ export { type DrillScore, type PersonalBest, personalBest } from './personalBest
 export type { Move, Positions, Procedure, Step } from './procedureSchema.ts';
 export {
   boxesOf,
+  boxNearest,
   type FindQuestion,
   findQuestions,
   regionAt,
   regionMeant,
   regionsOf,
 } from './regions.ts';
-export { countMemorySteps, type DrillScope, routesOf } from './routes.ts';
+export { branchOpenedBy, countMemorySteps, type DrillScope, routesOf } from './routes.ts';
+export { type DrillSummary, summarizeRound, summarizeRun } from './summary.ts';

@@ -16,6 +16,10 @@ export function boxesOf({ box, twin }: Region): Rect[] {
   return twin ? [box, twin] : [box];
 }
 
+export function boxNearest({ box, twin }: Region, point: Point): Rect {
+  return twin && distanceTo(twin, point) < distanceTo(box, point) ? twin : box;
+}
+
 export function regionAt(panel: Panel, point: Point): Region | undefined {
   return itemAt(regionsOf(panel), boxesOf, point, REACH);
 }

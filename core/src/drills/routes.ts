@@ -18,6 +18,11 @@ function routesAfter(procedure: Procedure, branch: Branch | null, before: Step[]
     : alternatives.flatMap((next) => routesAfter(procedure, next, steps));
 }
 
+/** The branch whose first step this is, if any. */
+export function branchOpenedBy({ branches, steps }: Procedure, step: Step): Branch | undefined {
+  return branches.find(({ id }) => steps.find(({ branch }) => branch === id) === step);
+}
+
 export function countMemorySteps({ steps }: { steps: readonly Step[] }): number {
   return steps.filter((step) => step.memory).length;
 }

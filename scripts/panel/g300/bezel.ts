@@ -47,12 +47,12 @@ function keyColumn(): Svg {
     at(
       0,
       42,
+      rotaryKnob(0, 0, 4.6),
       series(0, 270, 90).map((angle) => pointer(...polar(6.5, angle), 1.15, angle)),
       arc(7, -48, -13, stroke(INK, 0.5)),
       arc(7, 13, 48, stroke(INK, 0.5)),
       pointer(...polar(7, -51), 0.9, -141),
       pointer(...polar(7, 51), 0.9, 141),
-      rotaryKnob(0, 0, 4.6),
       label(0, 9.7, 'PUSH\nCRSR', 2.1, KEY_FACE),
     ),
     KEYS.map(([y, name]) => pushKey(0, y, [9.4, 4.8], name)),

@@ -98,9 +98,7 @@ function bar(gauge: Gauge): Svg {
 function trimIndicator(): Svg {
   return layers(
     text(0, 0, 'TRIM', 18),
-    text(0, 26, 'DN', 15),
-    text(0, 166, 'UP', 15),
-    path('M-8 34H8M0 34V146M-8 146H8M-9 92H9', stroke(WHITE, 2.2)),
+    path('M-8 20H8M0 20V164M-8 164H8M-9 92H9', stroke(WHITE, 2.2)),
     text(13, 98, 'T/O', 16, LEFT),
     pointer(-12, 82, 9, 90, CYAN),
   );

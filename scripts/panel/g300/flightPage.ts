@@ -19,7 +19,7 @@ import {
 import { airspeedTape } from './airspeedTape.ts';
 import { softkeyLabels } from './bezel.ts';
 import { compassRose } from './compassRose.ts';
-import { CYAN, dataBox, GREEN, HEIGHT, MAGENTA, small, WHITE, WIDTH, YELLOW } from './screen.ts';
+import { CYAN, dataBox, GREEN, MAGENTA, small, WHITE, WIDTH, YELLOW } from './screen.ts';
 
 // The moment in figure 17-15 of the Airplane Flying Handbook.
 const KNOTS = 90;

@@ -18,7 +18,7 @@ import {
 import { softkeyLabels } from './bezel.ts';
 import { airplaneSymbol } from './compassRose.ts';
 import { ENGINE_BAND_HEIGHT, engineBand } from './engineBand.ts';
-import { CYAN, dataBox, HEIGHT, MAGENTA, small, WHITE, WIDTH } from './screen.ts';
+import { CYAN, dataBox, HEIGHT, small, WHITE, WIDTH } from './screen.ts';
 
 const ELEVATION_TINTS = ['#4f7f42', '#72904a', '#9c9c55', '#b08f50', '#9a6f40', '#7d5533'];
 
@@ -62,8 +62,7 @@ export function mapPage(): Svg {
     path('M330 200Q300 300 318 370T230 500T90 650', stroke('#3f86d8', 3.5)),
     path('M0 540Q120 560 200 640T330 760M200 640Q330 560 350 460T390 200', stroke('#1b1f24', 2.4)),
     circle(262, 310, 52, stroke('#5aa9ff', 2.6, { strokeDasharray: '9 6' })),
-    path('M232 680L262 310', stroke('#07090d', 8)),
-    path('M232 680L262 310', stroke(MAGENTA, 5)),
+    path('M240 556V390', stroke(CYAN, 2, { strokeDasharray: '7 6' })),
     airport(262, 310, 40),
     airport(120, 520, 100),
     at(

@@ -1,1 +1,70 @@
-export const cockpitScreens = {};
+import { lazyScreen } from '../lazyScreen.ts';
+
+export const cockpitScreens = {
+  MemoryItems: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/memory/MemoryItemsScreen.tsx')).MemoryItemsScreen,
+    ),
+    linking: 'memory',
+    options: { title: 'Memory Items' },
+  },
+  MemoryItem: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/memory/MemoryItemScreen.tsx')).MemoryItemScreen,
+    ),
+    linking: 'memory/:procedureId',
+    options: { title: 'Memory Item' },
+  },
+  Panel: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/panel/PanelScreen.tsx')).PanelScreen,
+    ),
+    linking: 'panel',
+    options: { title: 'Cockpit Panel' },
+  },
+  CockpitPhotos: {
+    screen: lazyScreen(
+      async () =>
+        (await import('#features/study/photos/CockpitPhotosScreen.tsx')).CockpitPhotosScreen,
+    ),
+    linking: 'panel/photos',
+    options: { title: 'My Cockpit Photos' },
+  },
+  CockpitPhoto: {
+    screen: lazyScreen(
+      async () =>
+        (await import('#features/study/photos/CockpitPhotoScreen.tsx')).CockpitPhotoScreen,
+    ),
+    linking: 'panel/photos/:photoId',
+    options: { title: 'Cockpit Photo' },
+  },
+  Drills: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/drills/DrillsScreen.tsx')).DrillsScreen,
+    ),
+    linking: 'drills',
+    options: { title: 'Drills' },
+  },
+  FindControl: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/drills/FindControlScreen.tsx')).FindControlScreen,
+    ),
+    linking: 'drills/find',
+    options: { title: 'Find the Control' },
+  },
+  FlyEmergency: {
+    screen: lazyScreen(
+      async () =>
+        (await import('#features/study/drills/FlyEmergencyScreen.tsx')).FlyEmergencyScreen,
+    ),
+    linking: 'drills/fly/:procedureId/:scope',
+    options: { title: 'Fly the Emergency' },
+  },
+  Recite: {
+    screen: lazyScreen(
+      async () => (await import('#features/study/drills/ReciteScreen.tsx')).ReciteScreen,
+    ),
+    linking: 'drills/recite/:procedureId/:scope',
+    options: { title: 'Recite' },
+  },
+};

@@ -1,0 +1,1 @@
+export { type Checklist, type ChecklistMark, layOutChecklist } from './layOutChecklist.ts';
