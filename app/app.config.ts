@@ -39,6 +39,17 @@ const config: ExpoConfig = {
     // SecureStore's own backup rules would leave the database out of Android's device backup.
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
+      'expo-camera',
+      {
+        cameraPermission:
+          'The camera is used to record walk-arounds and flights, and to photograph your cockpit. They stay on this phone unless you share them.',
+        microphonePermission:
+          'The microphone records the sound of your videos, only while you record one.',
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
+    [
       'expo-location',
       {
         locationWhenInUsePermission:

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { StaticParamList } from '@react-navigation/native';
 
-import { ForumStack, StudyStack, ToolsStack, WeatherStack } from './stacks.ts';
+import { ForumStack, StudyStack, ToolsStack, VideosStack, WeatherStack } from './stacks.ts';
 import { TabBar } from './TabBar.tsx';
 
 export const Tabs = createBottomTabNavigator({
@@ -14,6 +14,7 @@ export const Tabs = createBottomTabNavigator({
       screen: WeatherStack,
       linking: { path: 'weather', initialRouteName: 'WeatherSearch' },
     },
+    Videos: { screen: VideosStack, linking: { path: 'videos', initialRouteName: 'VideoLibrary' } },
     Forum: { screen: ForumStack, linking: { path: 'forum', initialRouteName: 'ForumHome' } },
   },
 });
@@ -25,6 +26,7 @@ declare module '#ui/useAppNavigation.ts' {
       StaticParamList<typeof StudyStack> &
       StaticParamList<typeof ToolsStack> &
       StaticParamList<typeof WeatherStack> &
+      StaticParamList<typeof VideosStack> &
       StaticParamList<typeof ForumStack>;
   }
 }

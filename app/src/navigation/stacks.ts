@@ -9,6 +9,7 @@ import { planScreens } from './screens/planScreens.ts';
 import { settingsScreens } from './screens/settingsScreens.ts';
 import { toolScreens } from './screens/toolScreens.ts';
 import { tripScreens } from './screens/tripScreens.ts';
+import { videoScreens } from './screens/videoScreens.ts';
 import { weatherScreens } from './screens/weatherScreens.ts';
 import { stackDefaults } from './stackDefaults.tsx';
 
@@ -34,6 +35,12 @@ export const WeatherStack = createNativeStackNavigator({
   ...stackDefaults,
   initialRouteName: 'WeatherSearch',
   screens: weatherScreens,
+});
+
+export const VideosStack = createNativeStackNavigator({
+  ...stackDefaults,
+  initialRouteName: 'VideoLibrary',
+  screens: videoScreens,
 });
 
 export const ForumStack = createNativeStackNavigator({

@@ -1,4 +1,5 @@
 import type { AuthService } from './AuthService.ts';
+import type { Camera } from './Camera.ts';
 import type { Clock } from './Clock.ts';
 import type { Files } from './Files.ts';
 import type { ForumService } from './ForumService.ts';
@@ -15,6 +16,7 @@ import type { WeatherService } from './WeatherService.ts';
 /** Everything outside the app. An entry point builds these and hands them to `startApp`. */
 export interface Ports {
   auth: AuthService;
+  camera: Camera;
   clock: Clock;
   files: Files;
   forum: ForumService;

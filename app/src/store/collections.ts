@@ -7,6 +7,8 @@ import { routeSchema } from './routes/routeSchema.ts';
 import { settingSchema } from './settings/settingSchema.ts';
 import { trackPointSchema } from './tracks/trackPointSchema.ts';
 import { trackSchema } from './tracks/trackSchema.ts';
+import { videoCategorySchema } from './videos/videoCategorySchema.ts';
+import { videoSchema } from './videos/videoSchema.ts';
 import { weatherSchema } from './weather/weatherSchema.ts';
 
 /** Free RxDB opens 13 collections at most. Small records belong in `settings`. */
@@ -20,5 +22,7 @@ export const collections = {
   settings: { schema: settingSchema },
   trackPoints: { schema: trackPointSchema },
   tracks: { schema: trackSchema },
+  videoCategories: { schema: videoCategorySchema },
+  videos: { schema: videoSchema },
   weather: { schema: weatherSchema },
 };

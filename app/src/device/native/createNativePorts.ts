@@ -9,6 +9,7 @@ import { createNetwork } from '../createNetwork.ts';
 import { createStorage } from '../createStorage.ts';
 import { photoPicker } from '../photoPicker.ts';
 import { speech } from '../speech.ts';
+import { camera } from './camera/camera.ts';
 import { createLocationService } from './createLocationService.ts';
 import { files } from './files.ts';
 import { openDatabase } from './openDatabase.ts';
@@ -20,6 +21,7 @@ export function createNativePorts(): Ports {
   const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
   return {
     ...createForumServices({ serverUrl, secrets: secretStore }),
+    camera,
     clock: { now: () => Date.now() },
     files,
     location: createLocationService(),

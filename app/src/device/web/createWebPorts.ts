@@ -6,6 +6,7 @@ import { createNetwork } from '../createNetwork.ts';
 import { createStorage } from '../createStorage.ts';
 import { photoPicker } from '../photoPicker.ts';
 import { speech } from '../speech.ts';
+import { camera } from './camera/camera.ts';
 import { createLocationService } from './createLocationService.ts';
 import { files } from './files.ts';
 import { isWaitingForLock, openDatabase } from './openDatabase.ts';
@@ -16,6 +17,7 @@ import { sharing } from './sharing.ts';
 export function createWebPorts(serverUrl: string = window.location.origin): Ports {
   return {
     ...createForumServices({ serverUrl, secrets: secretStore }),
+    camera,
     clock: { now: () => Date.now() },
     files,
     location: createLocationService(),

@@ -1,0 +1,3 @@
+import type { Camera } from '#ports/Camera.ts';
+
+export const camera: Camera = { extension: 'mp4' };
