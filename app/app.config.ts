@@ -1,4 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+
+if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
+  throw new Error('Set EXPO_PUBLIC_SERVER_URL to the https address of your server.');
+}
+
+/** expo-task-manager asks iOS for background fetch, but our only task is location. */
+const withLocationOnly: ConfigPlugin = (base) =>
+  withInfoPlist(base, (plist) => {
+    plist.modResults.UIBackgroundModes = ['location'];
+    return plist;
+  });
 
 const NAVY = '#0C131A';
 
@@ -16,9 +28,21 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.checkridestudy',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: 'app.checkridestudy',
+    // Android's cloud backup would take videos and tracks off the phone. The app has its own backup.
+    allowBackup: false,
+    // Expo's template and libraries ask for these; the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: '../app/assets/adaptive-icon.png',
       monochromeImage: '../app/assets/monochrome-icon.png',
@@ -36,7 +60,21 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: '../app/assets/splash.png', imageWidth: 160, backgroundColor: NAVY },
     ],
-    // SecureStore's own backup rules would leave the database out of Android's device backup.
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Choose photos of your own cockpit to study from. They stay on this phone.',
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: '../app/assets/notification-icon.png',
+        color: '#0B5670',
+        enableRemoteNotifications: false,
+      },
+    ],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
       'expo-camera',
@@ -66,4 +104,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withLocationOnly(config);
