@@ -14,11 +14,6 @@ export interface TafPeriod extends Conditions, TimeSpan {
   probability: number | null;
   /** When a BECMG change is complete. */
   becomingBy: number | null;
-  /**
-   * `visSm` is no forecast. Where a passing change states no visibility, the Aviation Weather Center
-   * takes the time in a note (`AFT 2100`) for one. Periods match its decoding; the timeline does not.
-   */
-  visFromNote?: true;
 }
 
 export interface Taf {
@@ -118,15 +113,9 @@ function readChange(
     const lasting = { from: span.from, to: valid.to, becomingBy: span.to };
     return { ...stated, ...applyChange(before, stated), ...lasting, change: 'BECMG' };
   }
-  const visSm = stated.visSm ?? readConditions(line).visSm;
-  const passing = {
-    ...stated,
-    ...span,
-    ...(visSm !== stated.visSm && { visSm, visFromNote: true as const }),
-  };
-  if (!keyword.startsWith('PROB')) return { ...passing, change: 'TEMPO' };
+  if (!keyword.startsWith('PROB')) return { ...stated, ...span, change: 'TEMPO' };
   const probability = Number(keyword.slice('PROB'.length));
-  return { ...passing, change: CHANGE.test(second) ? 'TEMPO' : 'PROB', probability };
+  return { ...stated, ...span, change: CHANGE.test(second) ? 'TEMPO' : 'PROB', probability };
 }
 
 function readSpan(group: string | undefined, near: Date): TimeSpan | null {

@@ -6,11 +6,12 @@ export interface TimelineSpan extends TimeSpan {
   category: FlightCategory | null;
 }
 
+/** Its `category` is the worst of a passing change, and the outcome of a lasting one. */
 export interface TimelineEntry extends TimelineSpan {
   period: TafPeriod;
   /** TEMPO or PROB: it comes and goes over the prevailing weather. */
   passing: boolean;
-  /** The entry's time, split wherever its category can change. `category` is the worst of them. */
+  /** The entry's time, split wherever its category can change. */
   spans: TimelineSpan[];
 }
 
@@ -30,8 +31,7 @@ export function forecastTimeline({ valid, periods, incomplete }: Taf): TimelineE
     ];
   });
 
-  return periods.flatMap((decoded): TimelineEntry[] => {
-    const period = decoded.visFromNote ? { ...decoded, visSm: null } : decoded;
+  return periods.flatMap((period): TimelineEntry[] => {
     const passing = !isPrevailing(period);
     const time = overlap(period, valid);
     const spans = stretches
@@ -43,7 +43,7 @@ export function forecastTimeline({ valid, periods, incomplete }: Taf): TimelineE
         return { ...overlap(stretch, time), category };
       })
       .filter((span) => span.from < span.to);
-    const category = worstCategory(spans.map((span) => span.category));
+    const category = worstCategory(spans.slice(passing ? 0 : -1).map((span) => span.category));
     return spans.length > 0 ? [{ ...time, period, passing, spans, category }] : [];
   });
 }

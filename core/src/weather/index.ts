@@ -15,7 +15,7 @@ export {
   formatFeet,
 } from './describeConditions.ts';
 export { explainReport, type ExplainedGroup } from './explain/explainReport.ts';
-export type { FlightCategory } from './flightCategory.ts';
+export { FLIGHT_CATEGORIES, type FlightCategory } from './flightCategory.ts';
 export { forecastTimeline, type TimelineEntry, type TimelineSpan } from './forecastTimeline.ts';
 export { formatAge, formatReportTime, freshnessOf } from './freshness.ts';
 export { formatComponent, runwayWinds, type EndWind } from './runwayWinds.ts';

@@ -46,7 +46,7 @@ export function weighForecast(timeline: readonly TimelineEntry[], now: number): 
   if (ahead.length === 0) return { text: 'No forecast covers this time.', concern: true };
 
   const when = (span: (typeof ahead)[number]) =>
-    `${span.passing ? 'possible ' : ''}from ${span.from > now ? formatZulu(span.from) : 'now'}`;
+    `${span.passing ? 'possible ' : ''}${span.from > now ? `from ${formatZulu(span.from)}` : 'now'}`;
   const category = worstCategory(ahead.map((span) => span.category));
   const worst = ahead.find((span) => span.category === category && category !== 'VFR');
   const stormy = ahead.find((span) => hazardsIn(span.period).length > 0);

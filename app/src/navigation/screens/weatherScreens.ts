@@ -9,4 +9,11 @@ export const weatherScreens = {
     linking: '',
     options: { title: 'Weather' },
   },
+  Airport: {
+    screen: lazyScreen(
+      async () => (await import('#features/weather/airport/AirportScreen.tsx')).AirportScreen,
+    ),
+    linking: ':code',
+    options: { title: 'Airport' },
+  },
 };

@@ -88,7 +88,7 @@ function explainWind(group: string): Explanation {
   return {
     meaning: `wind from ${wind}`,
     note: group.endsWith('KT')
-      ? 'Winds that you read are true. Winds that you hear on ATIS, ASOS or AWOS are magnetic.'
+      ? 'A written METAR or TAF gives the true direction. ATIS, ASOS and AWOS broadcasts give the magnetic one.'
       : 'The report gives a metric speed, converted here to knots.',
   };
 }

@@ -35,7 +35,7 @@ export const STRUCTURE_RULES = [
   rule(
     `TEMPO${SPAN}`,
     (from, to) => `temporarily${between(from, to)}`,
-    'More likely than not, in spells of an hour or less, for under half of the period in all.',
+    'In a US forecast: more likely than not, in spells of an hour or less, for under half of the period in all.',
   ),
   rule(
     `BECMG${SPAN}`,
