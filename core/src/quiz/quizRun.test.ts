@@ -12,9 +12,9 @@ const quizOf = (length: number) =>
   );
 
 describe('running a quiz', () => {
-  it('scores the first choice for each question, however often anything is tapped', () => {
+  it('scores the first choice for each question, however often anything is tapped', async () => {
     const taps = fc.array(fc.constantFrom('Right', 'Wrong'), { minLength: 1, maxLength: 3 });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(taps, { minLength: 1, maxLength: 20 }), (questions) => {
         const finished = questions.reduce(
           (run, choices) => nextQuestion(nextQuestion(choices.reduce(choose, run))),

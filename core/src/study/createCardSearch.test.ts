@@ -34,8 +34,8 @@ describe('searching cards', () => {
     expect(search(query).map(({ id }) => id)).toEqual(ids);
   });
 
-  it('finds any card by its own question', () => {
-    fc.assert(
+  it('finds any card by its own question', async () => {
+    await fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), (question) => {
         fc.pre(words(question).length > 0);
         const cards = makeCards('deck', [{ question }]);

@@ -31,8 +31,8 @@ describe('a pass through a deck', () => {
     });
   });
 
-  it('holds each card once, or with the filter each card marked Review', () => {
-    fc.assert(
+  it('holds each card once, or with the filter each card marked Review', async () => {
+    await fc.assert(
       fc.property(decks, places, ({ cards, statuses }, place) => {
         const run = startRun(cards, statuses, place);
         const { total, review } = tally(cards, statuses);
@@ -45,8 +45,8 @@ describe('a pass through a deck', () => {
     );
   });
 
-  it('reopens on the same card in the same order', () => {
-    fc.assert(
+  it('reopens on the same card in the same order', async () => {
+    await fc.assert(
       fc.property(decks, places, fc.nat(), ({ cards, statuses }, place, step) => {
         const started = startRun(cards, statuses, place);
         fc.pre(started.cards.length > 0);

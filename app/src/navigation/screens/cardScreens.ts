@@ -4,12 +4,10 @@ import { MenuHeaderButtons } from '#features/study/menu/MenuHeaderButtons.tsx';
 import { StudyMenuScreen } from '#features/study/menu/StudyMenuScreen.tsx';
 
 import { lazyScreen } from '../lazyScreen.ts';
+import { swipesOfItsOwn } from '../swipesOfItsOwn.ts';
 
 const splitIds = (ids: string) => ids.split(',');
 const joinIds = (ids: string[]) => ids.join(',');
-
-/** iOS would take a swipe to the previous card for a swipe back. The screen's edge still goes back. */
-const swipesOfItsOwn = { fullScreenGestureEnabled: false };
 
 export const cardScreens = {
   StudyMenu: {

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '#ui/Button.tsx';
 import { EmptyState } from '#ui/EmptyState.tsx';
 
+import { countCards } from '../flashcard/countCards.ts';
 import { MARKS } from '../flashcard/marks.ts';
 import { describeProgress } from '../flashcard/TallyBar.tsx';
 
@@ -38,7 +39,7 @@ export function DeckEnd({ empty, progress, onRestart }: Props): ReactNode {
     >
       {review > 0 && (
         <Button
-          label={`Go over the ${review} to review`}
+          label={`Review ${countCards(review)}`}
           onPress={() => onRestart({ reviewOnly: true })}
         />
       )}

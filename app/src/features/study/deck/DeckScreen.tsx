@@ -8,7 +8,7 @@ import { writeSetting } from '#store/settings/setting.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
 import { useStore } from '#store/useStore.ts';
 import { Loaded } from '#ui/Loaded.tsx';
-import { useToast } from '#ui/toast/useToast.ts';
+import { useBackgroundSave } from '#ui/useBackgroundSave.ts';
 import { useTitle } from '#ui/useTitle.ts';
 
 import { DeckPlayer } from './DeckPlayer.tsx';
@@ -18,16 +18,12 @@ import { NoCards } from './NoCards.tsx';
 export function DeckScreen({ route }: StaticScreenProps<{ deckId: string }>): ReactNode {
   const { deckId } = route.params;
   const store = useStore();
-  const toast = useToast();
+  const save = useBackgroundSave('Your place in the deck could not be saved.');
   const opened = useLiveQuery(watchDeck, deckId);
   useTitle(opened.data?.deck?.name);
 
-  // Not a `useAction`, which would drop a move made while the one before it is being saved.
-  function savePlace(place: DeckPlace): void {
-    writeSetting(store, deckPlaceSetting(deckId), place).catch(() =>
-      toast.show({ message: 'Your place in the deck could not be saved.', failure: true }),
-    );
-  }
+  const savePlace = (place: DeckPlace) =>
+    save(writeSetting(store, deckPlaceSetting(deckId), place));
 
   return (
     <Loaded value={opened}>

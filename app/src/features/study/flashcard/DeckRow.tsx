@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListGroup } from '#ui/ListGroup.tsx';
-import { Row } from '#ui/Stack.tsx';
+import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { radius, space } from '#ui/theme/tokens.ts';
 import { Touchable } from '#ui/Touchable.tsx';
@@ -29,15 +29,15 @@ export function DeckRow({ name, progress, onPress, action }: Props): ReactNode {
           onPress={onPress}
           style={styles.main}
         >
-          <Row gap="none" spread wrap>
-            <Text strong style={styles.name}>
-              {name}
-            </Text>
+          <Text strong>{name}</Text>
+          <Row gap="md">
+            <Stack grow>
+              <TallyBar progress={progress} />
+            </Stack>
             <Text variant="caption" tone="muted">
               {count}
             </Text>
           </Row>
-          <TallyBar progress={progress} />
         </Touchable>
         {action}
       </Row>
@@ -53,5 +53,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radius.card,
   },
-  name: { flexShrink: 1, maxWidth: '100%', paddingRight: space.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Animated, Pressable, ScrollView } from 'react-native';
 
 import { Badge } from '#ui/Badge.tsx';
+import { Divider } from '#ui/Divider.tsx';
 import { SourceNote } from '#ui/SourceNote.tsx';
 import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
@@ -93,8 +94,8 @@ function Back({ card: { question, answer, why, source } }: { card: Card }): Reac
   const variant = answerVariant(answer);
   return (
     <>
-      <Stack gap="lg" style={styles.middle}>
-        <Text variant="small" tone="muted" center numberOfLines={3}>
+      <Stack style={styles.middle}>
+        <Text variant="small" tone="muted" center>
           {question}
         </Text>
         <Text
@@ -105,8 +106,13 @@ function Back({ card: { question, answer, why, source } }: { card: Card }): Reac
         >
           {answer}
         </Text>
-        {why ? <Text center>{why}</Text> : null}
       </Stack>
+      {why ? (
+        <>
+          <Divider />
+          <Text variant="small">{why}</Text>
+        </>
+      ) : null}
       {source ? <SourceNote source={source} /> : null}
     </>
   );

@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Speech from 'lucide-react-native/icons/speech';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { aircraftCards, aircraftDecks } from '#catalog/aircraftDecks.ts';
 import { NO_PROGRESS, watchOverview } from '#store/progress/watchOverview.ts';
@@ -11,11 +12,13 @@ import { Banner } from '#ui/Banner.tsx';
 import { Button } from '#ui/Button.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
+import { Row } from '#ui/Stack.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { countCards } from '../flashcard/countCards.ts';
 import { AircraftHeading } from './AircraftHeading.tsx';
 import { deckIcon } from './deckIcon.ts';
+import { Shortcut } from './Shortcut.tsx';
 import { Tile, TileGrid } from './Tile.tsx';
 import { ZuluClock } from './ZuluClock.tsx';
 
@@ -33,6 +36,13 @@ export function StudyMenuScreen(): ReactNode {
           <Button label="Retry" variant="outlined" onPress={overview.retry} />
         </Banner>
       )}
+      <Row wrap style={styles.shortcuts}>
+        <Shortcut
+          icon={ListChecks}
+          label="Quizzes"
+          onPress={() => navigation.navigate('QuizSetup')}
+        />
+      </Row>
       <Section title="Flashcards">
         <TileGrid>
           {aircraftDecks.map(({ id, name, cards }) => (
@@ -52,16 +62,6 @@ export function StudyMenuScreen(): ReactNode {
             progress={oral}
             onPress={() => navigation.navigate('OralDecks')}
           />
-        </TileGrid>
-      </Section>
-      <Section title="Practice">
-        <TileGrid>
-          <Tile
-            icon={ListChecks}
-            title="Quizzes"
-            detail="Multiple choice"
-            onPress={() => navigation.navigate('QuizSetup')}
-          />
           <Tile
             icon={SquarePen}
             title="My Cards"
@@ -74,3 +74,5 @@ export function StudyMenuScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ shortcuts: { alignItems: 'stretch' } });

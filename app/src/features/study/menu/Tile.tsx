@@ -17,25 +17,24 @@ interface Props {
   icon: Glyph;
   title: string;
   /** How much it holds, such as `27 cards`. */
-  count?: string;
-  detail?: string;
-  progress?: Progress;
+  count: string;
+  progress: Progress;
   onPress: () => void;
 }
 
-/** Four, two or one to a row, since the menu's tiles come in fours. */
+/** Three, two or one to a row. Each basis is under its share, which leaves room for the gaps. */
 function useTileBasis() {
   const width = Math.min(useWindowDimensions().width, column.maxWidth);
   const fitting = width / (MIN_COLUMN_WIDTH * useFontScale());
-  if (fitting >= 4) return '21%';
+  if (fitting >= 3) return '30%';
   return fitting >= 2 ? '40%' : '100%';
 }
 
-export function Tile({ icon, title, count, detail, progress, onPress }: Props): ReactNode {
+export function Tile({ icon, title, count, progress, onPress }: Props): ReactNode {
   const flexBasis = useTileBasis();
-  const label = [title, count, detail, progress && describeProgress(progress)].filter(Boolean);
+  const label = `${title}, ${count}, ${describeProgress(progress)}`;
   return (
-    <Card aria-label={label.join(', ')} onPress={onPress} style={[styles.tile, { flexBasis }]}>
+    <Card aria-label={label} onPress={onPress} style={[styles.tile, { flexBasis }]}>
       <Row spread>
         <IconTile icon={icon} size={32} />
         <Text variant="caption" tone="muted" style={styles.count}>
@@ -45,13 +44,7 @@ export function Tile({ icon, title, count, detail, progress, onPress }: Props): 
       <Text variant="small" strong style={styles.title}>
         {title}
       </Text>
-      {progress ? (
-        <TallyBar progress={progress} />
-      ) : (
-        <Text variant="caption" tone="muted">
-          {detail}
-        </Text>
-      )}
+      <TallyBar progress={progress} />
     </Card>
   );
 }

@@ -1,10 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
+import { recountCards } from '#store/cards/editCards.ts';
 import { watchCategory, type CategoryContents } from '#store/cards/watchCategory.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
+import { useStore } from '#store/useStore.ts';
 import { Button } from '#ui/Button.tsx';
 import { EmptyState } from '#ui/EmptyState.tsx';
 import { List } from '#ui/List.tsx';
@@ -12,6 +14,7 @@ import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Row } from '#ui/Stack.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
+import { useBackgroundSave } from '#ui/useBackgroundSave.ts';
 import { useTitle } from '#ui/useTitle.ts';
 
 import { NoCards } from '../deck/NoCards.tsx';
@@ -19,8 +22,13 @@ import { CardRow } from '../flashcard/CardRow.tsx';
 
 export function CategoryScreen({ route }: StaticScreenProps<{ categoryId: string }>): ReactNode {
   const { categoryId } = route.params;
+  const store = useStore();
   const category = useLiveQuery(watchCategory, categoryId);
   useTitle(category.data?.name);
+
+  // The app may once have stopped between writing a card and counting it.
+  const save = useBackgroundSave('The card count could not be updated.');
+  useEffect(() => save(recountCards(store, categoryId)), [save, store, categoryId]);
 
   return (
     <Loaded value={category}>

@@ -20,13 +20,13 @@ export type ChoiceState = 'open' | 'right' | 'wrong' | 'passedOver';
 
 interface Props {
   /** The key that picks it. */
-  number: number;
+  letter: string;
   text: string;
   state: ChoiceState;
   onPress: () => void;
 }
 
-export function AnswerChoice({ number, text, state, onPress }: Props): ReactNode {
+export function AnswerChoice({ letter, text, state, onPress }: Props): ReactNode {
   const styles = useStyles();
   const verdict = state === 'right' || state === 'wrong' ? VERDICTS[state] : undefined;
   const ink = state === 'open' ? 'text' : 'muted';
@@ -41,9 +41,9 @@ export function AnswerChoice({ number, text, state, onPress }: Props): ReactNode
       {verdict ? (
         <Icon icon={verdict.icon} tone="card" size={MARKER_SIZE} />
       ) : (
-        <View aria-hidden style={styles.number}>
+        <View aria-hidden style={styles.letter}>
           <Text variant="small" mono tone={ink} maxFontSizeMultiplier={1.2}>
-            {number}
+            {letter}
           </Text>
         </View>
       )}
@@ -71,7 +71,7 @@ const useStyles = makeStyles((colors) => ({
   passedOver: { borderColor: colors.hairline },
   right: { borderColor: colors.success, backgroundColor: colors.success },
   wrong: { borderColor: colors.danger, backgroundColor: colors.danger },
-  number: {
+  letter: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     alignItems: 'center',

@@ -58,7 +58,11 @@ export function CategoryPicker({ sources, selected, onChange }: Props): ReactNod
       <ListGroup>
         <CheckRow
           label={item.name}
-          detail={countCards(item.size)}
+          trailing={
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
+              {countCards(item.size)}
+            </Text>
+          }
           checked={selected.includes(item)}
           onChange={(on) => select([item], on)}
         />

@@ -12,6 +12,7 @@ import { Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
+import { useBackgroundSave } from '#ui/useBackgroundSave.ts';
 import { useKeys } from '#ui/useKeys.ts';
 import { useReducedMotion } from '#ui/useReducedMotion.ts';
 
@@ -21,11 +22,13 @@ import { Position } from '../flashcard/Position.tsx';
 import { AnswerChoice, type ChoiceState } from './AnswerChoice.tsx';
 import { Feedback } from './Feedback.tsx';
 
-const KEY_HINTS = ['1 to 4 answer', 'Enter goes on'];
+const LETTERS = 'abcd';
+const KEY_HINTS = ['A to D answer', 'Enter goes on'];
 
 export function QuizPlayer({ quiz: { questions, ...quiz } }: { quiz: Quiz }): ReactNode {
   const navigation = useAppNavigation();
   const store = useStore();
+  const save = useBackgroundSave('That answer could not be saved to your progress.');
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const animated = !useReducedMotion();
   const [startedAt] = useState(store.now);
@@ -35,12 +38,12 @@ export function QuizPlayer({ quiz: { questions, ...quiz } }: { quiz: Quiz }): Re
   const chosen = run.chosen[run.index];
   const isLast = run.index === questions.length - 1;
 
-  const answer = useAction(async (choice: string) => {
+  function answer(choice: string): void {
     const answered = choose(run, choice);
     if (!question || answered === run) return;
     setRun(answered);
-    await recordQuizAnswer(store, question.card, choice === question.card.answer);
-  }, 'That answer could not be saved to your progress.');
+    save(recordQuizAnswer(store, question.card, choice === question.card.answer));
+  }
 
   const finish = useAction(async () => {
     const { id } = await recordAttempt(store, {
@@ -61,7 +64,9 @@ export function QuizPlayer({ quiz: { questions, ...quiz } }: { quiz: Quiz }): Re
 
   const choices = question?.choices ?? [];
   useKeys({
-    ...Object.fromEntries(choices.map((choice, index) => [index + 1, () => answer.run(choice)])),
+    ...Object.fromEntries(
+      choices.map((choice, index) => [LETTERS.charAt(index), () => answer(choice)]),
+    ),
     Enter: goOn,
     ' ': goOn,
     ArrowRight: goOn,
@@ -103,10 +108,10 @@ export function QuizPlayer({ quiz: { questions, ...quiz } }: { quiz: Quiz }): Re
         {choices.map((choice, index) => (
           <AnswerChoice
             key={choice}
-            number={index + 1}
+            letter={LETTERS.charAt(index).toUpperCase()}
             text={choice}
             state={stateOf(choice)}
-            onPress={() => answer.run(choice)}
+            onPress={() => answer(choice)}
           />
         ))}
       </Stack>
