@@ -14,11 +14,10 @@ const INNOCENT = [
   /\b(cum laude|cumming?s?|dick(in)?son|fagan|fuku\w+|hooker harness)/gi,
   // A first name, turbine inlet temperature, and smoke in a METAR.
   /\b(Dick|TIT|FU)\b/g,
-  // The library reads digits as letters, which turns 455 lb and the airport 4S5 into swearing.
-  /(?<![a-z])\d[\d,.]*/gi,
-  /\b[A-Z]{1,2}\d+\b/g,
-  /\$\d[\d,.]*/g,
 ];
+
+// The library reads digits as letters, which turns 455 lb and the airport 4S5 into swearing.
+const NUMBER_OR_CODE = /^(?=.*\d)[^a-z]*[a-z]?[^a-z]*$/i;
 
 /** Refuses the first field that holds an obscenity, and quotes the word so it can be changed. */
 export function assertClean(fields: Record<string, string>): void {
@@ -30,13 +29,14 @@ export function assertClean(fields: Record<string, string>): void {
 
 function findObscenity(text: string): string | undefined {
   const innocent = INNOCENT.flatMap((pattern) => [...text.matchAll(pattern)]);
-  const match = matcher
+  return matcher
     .getAllMatches(text, true)
-    .find(
+    .filter(
       ({ startIndex, endIndex }) =>
         !innocent.some(
-          ({ index, 0: { length } }) => index <= endIndex && startIndex < index + length,
+          ({ index, 0: words }) => index <= startIndex && endIndex < index + words.length,
         ),
-    );
-  return match && text.slice(match.startIndex, match.endIndex + 1).slice(0, 30);
+    )
+    .map(({ startIndex, endIndex }) => text.slice(startIndex, endIndex + 1).slice(0, 30))
+    .find((word) => !NUMBER_OR_CODE.test(word));
 }
