@@ -1,3 +1,4 @@
+import type { TimeLeft } from '../goal/index.ts';
 import type { Memory } from './memory.ts';
 
 /** A card or an emergency drill. */
@@ -9,12 +10,8 @@ export interface Item {
   vital: boolean;
 }
 
-export interface TimeLeft {
-  /** Calendar days to the checkride: 0 on the day itself, and null without a date. */
-  days: number | null;
-  secondsPerDay: number;
-  /** What remains of today's time. */
-  secondsToday: number;
+export function totalSeconds(items: readonly Item[]): number {
+  return items.reduce((sum, { seconds }) => sum + seconds, 0);
 }
 
 /** All that the planner knows. There is no schedule to fall behind: each run starts from this. */

@@ -1,10 +1,5 @@
 export { remember, replay, type Memory, type Replay, type Review } from './memory.ts';
+export { assessReadiness, type Readiness, type Topic } from './readiness.ts';
 export { answerItem, planRun, skipItem, type Run } from './run.ts';
-export type { Item, Student, TimeLeft } from './Student.ts';
-export {
-  minutesNeeded,
-  SECONDS_PER_ANSWER,
-  secondsBeforeExam,
-  timeLeft,
-  totalSeconds,
-} from './timeLeft.ts';
+export { totalSeconds, type Item } from './Student.ts';
+export { itemsOf, type Syllabus } from './syllabus.ts';

@@ -1,6 +1,7 @@
 import { Rating } from 'ts-fsrs';
 import { FSRS7_DEFAULT_WEIGHTS, FSRS7Model, type FSRS7State } from 'ts-fsrs/models/fsrs-7';
 
+import type { ReviewKind } from '../goal/index.ts';
 import { DAY } from '../time/index.ts';
 
 export const { algorithm: fsrs } = FSRS7Model.create({
@@ -8,7 +9,7 @@ export const { algorithm: fsrs } = FSRS7Model.create({
 });
 
 export interface Review {
-  kind: 'recall' | 'choice' | 'drill';
+  kind: ReviewKind;
   correct: boolean;
   at: number;
 }
@@ -80,6 +81,6 @@ export function replay(reviews: readonly Review[], now: number): Replay | null {
     (a, b) => a.at - b.at || Number(a.correct) - Number(b.correct) || a.kind.localeCompare(b.kind),
   );
   const past = sorted.filter(({ at }) => at <= now);
-  const memory = (past.length > 0 ? past : sorted).reduce(remember, undefined);
+  const memory = (past.length > 0 ? past : sorted).reduce<Memory | undefined>(remember, undefined);
   return memory ? { memory, staleAt: sorted[past.length]?.at ?? null } : null;
 }

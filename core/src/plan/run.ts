@@ -1,7 +1,7 @@
+import { secondsBeforeExam } from '../goal/index.ts';
 import { horizonOf, lookAhead, type Horizon } from './lookAhead.ts';
 import { daysSince, fsrs, remember, type Memory, type QuickMisses, type Review } from './memory.ts';
-import type { Item, Student } from './Student.ts';
-import { secondsBeforeExam, totalSeconds } from './timeLeft.ts';
+import { totalSeconds, type Item, type Student } from './Student.ts';
 
 /** Missing a memory item or a limitation is taken to be as bad as missing this many others. */
 const VITAL_WEIGHT = 4;

@@ -1,3 +1,4 @@
 import type { Reminders } from '#ports/Reminders.ts';
 
-export const reminders: Reminders = {};
+/** A closed page can be woken only through a push service, and the app talks to none. */
+export const reminders: Reminders = null;

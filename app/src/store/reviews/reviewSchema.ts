@@ -1,12 +1,11 @@
+import type { Review } from '@checkride/core/plan';
+
 import { defineSchema, field } from '../defineSchema.ts';
 
-export interface ReviewRecord {
+export interface ReviewRecord extends Review {
   id: string;
   /** A card or a procedure. */
   itemId: string;
-  kind: 'recall' | 'choice' | 'drill';
-  correct: boolean;
-  at: number;
 }
 
 export const reviewSchema = defineSchema<ReviewRecord>({
