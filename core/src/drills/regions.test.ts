@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import panel from '../../../content/aircraft/cessna-162/panel/regions.json' with { type: 'json' };

@@ -7,7 +7,7 @@ import Animated from 'react-native-reanimated';
 import { useKeys } from '../useKeys.ts';
 import { useLandscape } from '../useLandscape.ts';
 import { useSize } from '../useSize.ts';
-import { inView, zoomedAbout } from './camera.ts';
+import { home, inView, zoomedAbout } from './camera.ts';
 import { useCamera } from './useCamera.ts';
 import { useWheelZoom } from './useWheelZoom.ts';
 import { useZoomGestures } from './useZoomGestures.ts';
@@ -27,6 +27,8 @@ export interface ZoomState {
 }
 
 interface Props {
+  /** At 1× a picture shows whole, on black. A page stays large enough to read, and scrolls. */
+  kind?: 'picture' | 'page';
   /** What a screen reader calls the picture. */
   label: string;
   /** The picture's extent, in its own units. Taps and `focus` are in the same. */
@@ -50,6 +52,7 @@ export function ZoomView(props: Props): ReactNode {
 }
 
 function MeasuredZoomView({
+  kind = 'picture',
   label,
   bounds,
   focus,
@@ -61,13 +64,14 @@ function MeasuredZoomView({
   const frame = wide
     ? { ...size, width: size.width - ZOOM_BUTTONS_DEPTH }
     : { ...size, height: size.height - ZOOM_BUTTONS_DEPTH };
-  const fit = scaleToFit(bounds, frame);
+  const readable = kind === 'page' ? Math.min(1, frame.width / bounds.width) : 0;
+  const fit = Math.max(scaleToFit(bounds, frame), readable);
   const stage = { bounds, frame, fit };
   const rig = useCamera(stage);
   const { resting, glideTo } = rig;
   const visible = inView(stage, resting);
 
-  const reset = (): void => glideTo({ ...centreOf(bounds), zoom: 1 });
+  const reset = (): void => glideTo(home(stage));
   const zoomIn = (): void => glideTo({ ...resting, zoom: resting.zoom * ZOOM_STEP });
   const zoomOut = (): void => glideTo({ ...resting, zoom: resting.zoom / ZOOM_STEP });
   const pan = (right: number, down: number): void =>
@@ -102,7 +106,12 @@ function MeasuredZoomView({
   return (
     <View ref={wheelTarget} style={[StyleSheet.absoluteFill, wide && styles.wide]}>
       <GestureDetector gesture={gestures}>
-        <View accessible role="img" aria-label={label} style={[styles.frame, frame]}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          style={[styles.frame, kind === 'picture' && styles.black, frame]}
+        >
           <Animated.View
             aria-hidden
             style={[
@@ -133,6 +142,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   wide: { flexDirection: 'row' },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  black: { backgroundColor: 'black' },
   picture: { pointerEvents: 'none' },
   buttons: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -42,6 +42,11 @@ export function confined(stage: Stage, camera: Camera): Camera {
   return { zoom, x: within(camera.x, x), y: within(camera.y, y) };
 }
 
+/** At 1×, and at the top of a picture that is taller than the frame. */
+export function home(stage: Stage): Camera {
+  return confined(stage, { x: stage.bounds.x, y: stage.bounds.y, zoom: 1 });
+}
+
 /** The point of the picture that shows at a point of the frame. */
 export function pointUnder({ frame, fit }: Stage, camera: Camera, touch: Point): Point {
   'worklet';

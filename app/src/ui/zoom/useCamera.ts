@@ -10,7 +10,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { type Camera, confined, type Stage, travel } from './camera.ts';
+import { type Camera, confined, home, type Stage, travel } from './camera.ts';
 
 const GLIDE = { duration: 190 };
 const SETTLE_MS = 90;
@@ -30,10 +30,11 @@ export interface CameraRig {
 
 export function useCamera(stage: Stage): CameraRig {
   const middle = centreOf(stage.bounds);
-  const x = useSharedValue(middle.x);
-  const y = useSharedValue(middle.y);
-  const zoom = useSharedValue(1);
-  const [resting, setResting] = useState({ ...middle, zoom: 1 });
+  const start = home(stage);
+  const x = useSharedValue(start.x);
+  const y = useSharedValue(start.y);
+  const zoom = useSharedValue(start.zoom);
+  const [resting, setResting] = useState(start);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const current = (): Camera => {

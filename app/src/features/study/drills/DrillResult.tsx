@@ -12,8 +12,10 @@ import type { Tone } from '#ui/theme/themes.ts';
 import type { DrillOutcome } from './useDrillRecord.ts';
 
 /** Memory steps take seconds, so tenths decide a personal best. */
-const formatTime = (ms: number): string =>
-  ms < MINUTE ? `${(ms / SECOND).toFixed(1)}s` : formatElapsed(ms);
+function formatTime(ms: number | null): string {
+  if (ms === null) return 'None';
+  return ms < MINUTE ? `${(ms / SECOND).toFixed(1)}s` : formatElapsed(ms);
+}
 
 interface Props {
   outcome: DrillOutcome;
@@ -32,7 +34,7 @@ export function DrillResult({
         <Figure name="Errors" value={String(errors)} tone={errors > 0 ? 'danger' : 'text'} />
         <Figure
           name={best?.isNew ? 'New best' : 'Personal best'}
-          value={best?.durationMs == null ? '–' : formatTime(best.durationMs)}
+          value={best ? formatTime(best.durationMs) : '–'}
           tone={best?.isNew ? 'success' : 'text'}
         />
       </Row>

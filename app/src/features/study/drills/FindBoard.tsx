@@ -68,7 +68,7 @@ export function FindBoard({ question: { target, choices }, progress, onNext }: P
     <Prompt
       tone={found ? 'success' : 'danger'}
       icon={found ? Check : Cross}
-      lead={found ? 'Right' : wrong ? `No, that is: ${wrong.name}` : 'Counted as an error'}
+      lead={found ? 'Right' : wrong ? `No. You chose: ${wrong.name}` : 'Counted as an error'}
       message={target.name}
       detail={target.place}
     />

@@ -9,9 +9,14 @@ import { radius, space, touch } from '#ui/theme/tokens.ts';
 import { useFontScale } from '#ui/theme/useFontScale.ts';
 import { Touchable } from '#ui/Touchable.tsx';
 
-/** More keys than this are set four to a phone's row instead of two, to stay within three rows. */
-const FEW = 6;
-const KEY_WIDTH = { few: 140, many: 88 };
+const SMALLEST_KEY = 88;
+
+/** The key width that sets so many keys in three rows on a phone, with none standing out by size. */
+function keyWidth(count: number): number {
+  if (count <= 3) return 200;
+  if (count === 5) return 110;
+  return count <= 6 ? 150 : SMALLEST_KEY;
+}
 
 interface Props {
   label: string;
@@ -20,8 +25,8 @@ interface Props {
 
 export function KeyGrid({ label, keys }: Props): ReactNode {
   const styles = useStyles();
-  const few = keys.length <= FEW;
-  const flexBasis = KEY_WIDTH[few ? 'few' : 'many'] * useFontScale();
+  const width = keyWidth(keys.length);
+  const flexBasis = width * useFontScale();
   return (
     <Row wrap gap="xs" role="group" aria-label={label} style={styles.grid}>
       {keys.map((key) => (
@@ -32,7 +37,7 @@ export function KeyGrid({ label, keys }: Props): ReactNode {
         >
           {key.marked && <Icon icon={Check} tone="card" size={16} />}
           <Text
-            variant={few ? 'small' : 'caption'}
+            variant={width === SMALLEST_KEY ? 'caption' : 'small'}
             tone={key.marked ? 'card' : 'text'}
             strong
             center

@@ -11,6 +11,9 @@ import { useTheme } from '#ui/theme/useTheme.ts';
 import { useAnnouncement } from '#ui/useAnnouncement.ts';
 import { useLandscape } from '#ui/useLandscape.ts';
 
+/** About how many letters of body text a phone's line holds. */
+const ONE_LINE = 36;
+
 export interface PromptProps {
   tone: Tone;
   icon: Glyph;
@@ -37,7 +40,7 @@ export function Prompt({ tone, icon, lead, message, detail }: PromptProps): Reac
           {lead}
         </Text>
       </Row>
-      <Text variant="small" strong>
+      <Text variant={message.length > ONE_LINE ? 'small' : 'body'} strong>
         {message}
       </Text>
       {detail ? (
@@ -56,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  steady: { minHeight: 100 },
+  steady: { minHeight: 104 },
 });

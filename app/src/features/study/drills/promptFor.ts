@@ -22,7 +22,7 @@ export function promptFor(procedure: Procedure, flight: Flight): PromptProps {
     return {
       tone: 'danger',
       icon: Cross,
-      lead: move ? `Not ${describeMove(cockpit, move)}` : 'Counted as an error',
+      lead: move ? `No. You chose ${describeMove(cockpit, move)}` : 'Counted as an error',
       message: `Step ${step.number} is ${describeStep(step)}`,
       detail: step.detail,
     };
@@ -33,9 +33,8 @@ export function promptFor(procedure: Procedure, flight: Flight): PromptProps {
     return {
       tone: 'caution',
       icon: Warning,
-      lead: 'Emergency',
+      lead: 'Emergency. Touch the panel or the tray.',
       message: procedure.situation,
-      detail: 'Touch the first control, on the panel or in the tray.',
     };
 
   const next = nextCue(flight);

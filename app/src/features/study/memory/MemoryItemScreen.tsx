@@ -40,6 +40,7 @@ export function MemoryItemScreen({ route }: StaticScreenProps<{ procedureId: str
         <ChecklistText procedure={procedure} />
       ) : (
         <ZoomView
+          kind="page"
           label={`${procedure.title} checklist. The Text button gives its steps as text.`}
           bounds={checklist.bounds}
         >

@@ -1,6 +1,6 @@
 import type { Rect } from '@checkride/core/drills';
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { panel } from '#catalog/panel.ts';
 import { themes, type Tone } from '#ui/theme/themes.ts';
@@ -37,13 +37,20 @@ export function Outline({
     <View
       style={[
         placed(box, unit),
+        styles.outline,
         {
           borderColor: colors[tone],
           borderStyle: dashed ? 'dashed' : 'solid',
-          borderWidth: 2 / zoom,
-          borderRadius: 6 / zoom,
+          // Laid out at its size on screen and shrunk, since a border cannot be under a pixel.
+          width: box.width * unit * zoom,
+          height: box.height * unit * zoom,
+          transform: [{ scale: 1 / zoom }],
         },
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  outline: { borderWidth: 2, borderRadius: 6, transformOrigin: 'left top' },
+});

@@ -40,8 +40,8 @@ export function PanelScreen(): ReactNode {
     >
       {!landscape && !chosen && (
         <Text variant="small" tone="muted" center maxFontSizeMultiplier={1.3} style={styles.hint}>
-          A drawing of the {aircraft.shortName} panel; yours may differ. Pinch to zoom, and tap a
-          control to learn about it.
+          A drawing of the {aircraft.shortName}; yours may differ.{'\n'}Pinch to zoom. Tap a control
+          to read about it.
         </Text>
       )}
       <View style={[styles.body, landscape && styles.sideBySide]}>
