@@ -13,7 +13,7 @@ export function duplicateKey(text: string): string {
     .toLowerCase();
 }
 
-function requiredText(maxLength: number, whenEmpty: string) {
+export function requiredText(maxLength: number, whenEmpty: string): z.ZodString {
   return z
     .string()
     .trim()

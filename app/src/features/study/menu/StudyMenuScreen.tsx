@@ -1,9 +1,7 @@
 import { tally } from '@checkride/core/study';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Speech from 'lucide-react-native/icons/speech';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { aircraftCards, aircraftDecks } from '#catalog/aircraftDecks.ts';
 import { NO_PROGRESS, watchOverview } from '#store/progress/watchOverview.ts';
@@ -12,13 +10,14 @@ import { Banner } from '#ui/Banner.tsx';
 import { Button } from '#ui/Button.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
-import { Row } from '#ui/Stack.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { countCards } from '../flashcard/countCards.ts';
+import { TodayCard } from '../today/TodayCard.tsx';
 import { AircraftHeading } from './AircraftHeading.tsx';
 import { deckIcon } from './deckIcon.ts';
-import { Shortcut } from './Shortcut.tsx';
+import { Rehearsals } from './Rehearsals.tsx';
+import { Shortcuts } from './Shortcuts.tsx';
 import { Tile, TileGrid } from './Tile.tsx';
 import { ZuluClock } from './ZuluClock.tsx';
 
@@ -36,13 +35,8 @@ export function StudyMenuScreen(): ReactNode {
           <Button label="Retry" variant="outlined" onPress={overview.retry} />
         </Banner>
       )}
-      <Row wrap style={styles.shortcuts}>
-        <Shortcut
-          icon={ListChecks}
-          label="Quizzes"
-          onPress={() => navigation.navigate('QuizSetup')}
-        />
-      </Row>
+      <TodayCard />
+      <Shortcuts />
       <Section title="Flashcards">
         <TileGrid>
           {aircraftDecks.map(({ id, name, cards }) => (
@@ -71,8 +65,7 @@ export function StudyMenuScreen(): ReactNode {
           />
         </TileGrid>
       </Section>
+      <Rehearsals />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ shortcuts: { alignItems: 'stretch' } });

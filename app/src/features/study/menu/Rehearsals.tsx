@@ -1,0 +1,29 @@
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+
+import { ListGroup } from '#ui/ListGroup.tsx';
+import { ListRow } from '#ui/ListRow.tsx';
+import { Section } from '#ui/Section.tsx';
+import { useAppNavigation } from '#ui/useAppNavigation.ts';
+
+const REHEARSALS = [
+  {
+    screen: 'Drills',
+    title: 'Cockpit Drills',
+    detail: 'Find the controls, fly the emergencies',
+    icon: Timer,
+  },
+] as const;
+
+export function Rehearsals(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Section title="Rehearse the checkride">
+      <ListGroup>
+        {REHEARSALS.map(({ screen, ...row }) => (
+          <ListRow key={screen} {...row} onPress={() => navigation.navigate(screen)} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
