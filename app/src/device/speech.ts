@@ -1,3 +1,18 @@
+import * as voice from 'expo-speech';
+
 import type { Speech } from '#ports/Speech.ts';
 
-export const speech: Speech = {};
+/** Counts requests, so that one overtaken while it waited for silence stays unsaid. */
+let latest = 0;
+
+export const speech: Speech = {
+  async speak(text) {
+    const request = ++latest;
+    await voice.stop();
+    if (request === latest) voice.speak(text, { language: 'en-US' });
+  },
+  stop() {
+    latest++;
+    return voice.stop();
+  },
+};

@@ -36,9 +36,16 @@ export interface RecallQuestion extends Asked {
   isFollowUp: boolean;
 }
 
+/** A unit, and the figures in it that could be meant as an answer, however wrong. */
+export interface Scale {
+  unit: string;
+  min: number;
+  max: number;
+}
+
 export type Expected =
   | { kind: 'choice'; choices: string[]; right: number }
-  | { kind: 'number'; unit: string; value: number; min: number; max: number };
+  | { kind: 'number'; scale: Scale; value: number; min: number; max: number };
 
 export interface ComputedQuestion extends Asked {
   kind: 'computed';

@@ -1,7 +1,11 @@
 import type { BuiltInCard } from '../content/index.ts';
+import { typedNumber } from '../trip/forms/readForm.ts';
 import { figure } from '../worksheet/index.ts';
 import { followUpTo } from './followUpTo.ts';
-import type { Answer, Expected, Oral, RecallQuestion } from './Oral.ts';
+import type { Answer, Expected, Oral, RecallQuestion, Scale } from './Oral.ts';
+
+/** Passing on a question counts as a miss. */
+export const UNANSWERED: Answer = { correct: false, note: 'Not answered' };
 
 /** An answer said aloud is right only when every key point was ticked. */
 export function gradeRecall({ keyPoints }: RecallQuestion, ticked: readonly string[]): Answer {
@@ -10,13 +14,25 @@ export function gradeRecall({ keyPoints }: RecallQuestion, ticked: readonly stri
   return { correct: missed.length === 0, note: isPartial ? `Left out: ${missed.join('; ')}` : '' };
 }
 
+/** A typed figure, or why it is none. A slip of the keyboard is not marked as a miss. */
+export function readReply(
+  text: string,
+  scale: Scale,
+  locale: string,
+): { value: number; error?: undefined } | { error: string } {
+  const { data, error } = typedNumber(locale, { ...scale, ask: 'Enter your figure.' }).safeParse(
+    text,
+  );
+  return error ? { error: error.issues.map(({ message }) => message).join(' ') } : { value: data };
+}
+
 /** `reply` is the figure that was typed, or the index of the choice. */
 export function gradeComputed(expected: Expected, reply: number): Answer {
   return expected.kind === 'choice'
     ? { correct: reply === expected.right, note: `Answered: ${expected.choices[reply]}` }
     : {
         correct: reply >= expected.min && reply <= expected.max,
-        note: `Answered: ${figure(reply)} ${expected.unit}`,
+        note: `Answered: ${figure(reply)} ${expected.scale.unit}`,
       };
 }
 
@@ -30,7 +46,7 @@ export function gradeEmergency({ passed, errors }: { passed: boolean; errors: nu
 export function rightAnswer(expected: Expected): string {
   return expected.kind === 'choice'
     ? (expected.choices[expected.right] ?? '')
-    : `${figure(expected.value)} ${expected.unit} (${figure(expected.min)} to ${figure(expected.max)} is accepted)`;
+    : `${figure(expected.value)} ${expected.scale.unit} (${figure(expected.min)} to ${figure(expected.max)} is accepted)`;
 }
 
 /**

@@ -3,7 +3,9 @@ export {
   gradeComputed,
   gradeEmergency,
   gradeRecall,
+  readReply,
   rightAnswer,
+  UNANSWERED,
 } from './answers.ts';
 export { createOral } from './createOral.ts';
 export { debrief, type Outcome, type TaskResult } from './debrief.ts';
@@ -26,3 +28,4 @@ export type {
   Question,
   RecallQuestion,
 } from './Oral.ts';
+export { spoken } from './spoken.ts';

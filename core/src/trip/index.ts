@@ -1,5 +1,6 @@
 export type { TripAircraft } from './aircraftSchemas.ts';
 export type { RunwayDraft, TripDraft } from './forms/drafts.ts';
+export { fillFromAirport, fillFromMetar, fillFromRunway } from './forms/fillRunway.ts';
 export type { FieldErrors } from './forms/readForm.ts';
 export { typedArms } from './forms/readLoading.ts';
 export { ENVELOPE_CHART_SIZE, envelopeChart } from './loading/envelopeChart.ts';

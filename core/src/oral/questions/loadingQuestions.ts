@@ -64,7 +64,7 @@ export function askMostFuel({ aircraft, scenario }: Examination): Posed | null {
     // Working to the takeoff weight and rounding down to a whole gallon is also right.
     expected: expectNumber(
       gal,
-      'gal',
+      'fuel',
       gal === fuel.usableGal ? { under: 1, over: 0 } : { under: 1.5, over: 0.2 },
     ),
     working,
@@ -91,7 +91,7 @@ export function askFuelNeeded({ aircraft, scenario: { plan } }: Examination): Po
       },
     ],
     // The margin above stops short of what a night reserve would add.
-    expected: expectNumber(plan.requiredGal, 'gal', { under: 0.3, over: 0.6 }),
+    expected: expectNumber(plan.requiredGal, 'fuel', { under: 0.3, over: 0.6 }),
     working: [
       ...fuelWorking(aircraft, plan, leg),
       ...reserveWorking(plan),

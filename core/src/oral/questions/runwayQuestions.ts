@@ -45,7 +45,7 @@ export function askCrosswind({ aircraft, scenario }: Examination): Posed {
   return {
     prompt: `What is the crosswind component on runway ${best.ident} at ${airport.name}?`,
     given: [weatherLine(scenario, scenario.destination), headingsLine([best])],
-    expected: expectNumber(best.crosswindKt, 'kt', { under: 1, over: 1.5 }),
+    expected: expectNumber(best.crosswindKt, 'wind', { under: 1, over: 1.5 }),
     working: [
       ...best.working,
       { label: 'Demonstrated crosswind', text: `${aircraft.demonstratedCrosswindKt} kt` },
@@ -68,7 +68,7 @@ export function askDensityAltitude({ scenario }: Examination): Posed {
       weatherLine(scenario, scenario.departure),
       { label: 'Elevation', text: `${figure(airport.elevationFt)} ft` },
     ],
-    expected: expectNumber(densityFt, 'ft', { under: slackFt(-gapFt), over: slackFt(gapFt) }),
+    expected: expectNumber(densityFt, 'altitude', { under: slackFt(-gapFt), over: slackFt(gapFt) }),
     working,
     sources: [DENSITY_SOURCE],
     topic: 'density altitude pressure altitude',
@@ -101,7 +101,10 @@ export function askTakeoff({ aircraft: { performance }, scenario }: Examination)
       ...distance.edges.map((text) => ({ label: 'At the table’s edge', text })),
     ],
     table: distance.cells,
-    expected: expectNumber(distance.totalFt, 'ft', { under: slackFt, over: cautiousFt + slackFt }),
+    expected: expectNumber(distance.totalFt, 'distance', {
+      under: slackFt,
+      over: cautiousFt + slackFt,
+    }),
     working: distance.working,
     sources: [performance.takeoff.source],
     topic: 'takeoff distance headwind ground roll obstacle',

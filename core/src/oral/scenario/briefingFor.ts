@@ -2,7 +2,7 @@ import type { Airport } from '../../airports/index.ts';
 import type { Certificate } from '../../content/index.ts';
 import { formatDirection } from '../../geo/index.ts';
 import { formatDate } from '../../time/index.ts';
-import { describeWind } from '../../trip/runway/runwayWind.ts';
+import { windInWords } from '../../trip/runway/runwayWind.ts';
 import { figure, type Line } from '../../worksheet/index.ts';
 import type { Scenario } from './drawScenario.ts';
 import { practiceMetar } from './drawWeather.ts';
@@ -50,6 +50,6 @@ export function briefingFor(scenario: Scenario, certificate: Certificate): Line[
     { label: 'Found on preflight', text: `The ${inoperative.name} is inoperative` },
     weatherLine(scenario, scenario.departure),
     weatherLine(scenario, scenario.destination),
-    { label: 'Practice wind aloft', text: `${describeWind(flight)}, ${figure(flight.tempC)} °C` },
+    { label: 'Practice wind aloft', text: `${windInWords(flight)}, ${figure(flight.tempC)} °C` },
   ];
 }

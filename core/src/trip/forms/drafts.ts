@@ -37,7 +37,7 @@ export interface RunwayDraft {
   windKt: string;
   gustKt: string;
   /** The METAR that the weather fields were last filled from. */
-  metar: { raw: string; issuedAt: number; sample: boolean } | null;
+  metar: { raw: string; issuedAt: number; sample: boolean; atField: boolean } | null;
 }
 
 export interface NavLogDraft {

@@ -9,7 +9,7 @@ import {
 } from '../../worksheet/index.ts';
 import type { TripAircraft } from '../aircraftSchemas.ts';
 import { offTableWorksheet, type OffTable } from '../offTable.ts';
-import { describeWind } from '../runway/runwayWind.ts';
+import { windInWords } from '../runway/runwayWind.ts';
 import { fuelWorking, headingWorking, reserveWorking } from './flightWorking.ts';
 import { RESERVE, type Flight, type FlightPlan, type PlannedLeg } from './planFlight.ts';
 import { suitsCourse } from './suitsCourse.ts';
@@ -119,7 +119,7 @@ export function navLogWorksheet(
       label: 'Cruise',
       text: `${figure(flight.altitudeFt)} ft, ${flight.rpm} RPM, ${figure(flight.tempC)} °C`,
     },
-    { label: 'Wind aloft', text: describeWind(flight) },
+    { label: 'Wind aloft', text: windInWords(flight) },
     { label: 'Fuel aboard', text: `${figure(flight.fuelGal)} gal` },
     { label: 'Reserve', text: flight.night ? 'Night' : 'Day' },
   ];

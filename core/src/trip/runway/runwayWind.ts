@@ -1,6 +1,7 @@
 import { windOnRunway, type Wind } from '../../atmosphere/index.ts';
 import { formatDirection, normalizeDegrees } from '../../geo/index.ts';
 import type { DegreesTrue } from '../../units/index.ts';
+import { capitalise, describeWind } from '../../weather/describeConditions.ts';
 import { figure, roundDown, roundUp, type Line } from '../../worksheet/index.ts';
 
 export interface RunwayWind {
@@ -11,10 +12,8 @@ export interface RunwayWind {
   working: Line[];
 }
 
-export function describeWind({ windDir, windKt, gustKt }: Wind): string {
-  if (windKt === 0 && !gustKt) return 'Calm';
-  const from = windDir === null ? 'Variable' : `${formatDirection(windDir)} true`;
-  return `${from} at ${figure(windKt)} kt${gustKt ? `, gusting ${figure(gustKt)}` : ''}`;
+export function windInWords({ windDir, windKt, gustKt = null }: Wind): string {
+  return capitalise(describeWind({ windDir, windKt, gustKt, windRange: null }) ?? '');
 }
 
 export function describeHeadwind(headwindKt: number): string {

@@ -5,7 +5,7 @@ import { offTableWorksheet } from '../offTable.ts';
 import { fieldAir } from './fieldAir.ts';
 import type { Operation, RunwayConditions } from './RunwayConditions.ts';
 import { runwayDistance } from './runwayDistance.ts';
-import { describeWind, runwayWind } from './runwayWind.ts';
+import { windInWords, runwayWind } from './runwayWind.ts';
 
 function lengthFinding(name: string, neededFt: number, lengthFt: number): Finding {
   const runway = `the ${figure(lengthFt)} ft runway`;
@@ -59,7 +59,7 @@ export function runwayWorksheet(
     },
     { label: 'Elevation', text: `${figure(conditions.elevationFt)} ft` },
     { label: 'Air', text: `${figure(tempC)} °C, ${figure(conditions.altimeterInHg, 2)} inHg` },
-    { label: 'Wind', text: describeWind(conditions.wind) },
+    { label: 'Wind', text: windInWords(conditions.wind) },
   ];
   const working = [...air.working, ...wind.working];
   const sources = [

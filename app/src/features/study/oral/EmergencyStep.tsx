@@ -1,0 +1,46 @@
+import { gradeEmergency, UNANSWERED } from '@checkride/core/oral';
+import { useState, type ReactNode } from 'react';
+
+import { findProcedure } from '#catalog/procedures.ts';
+import { Button } from '#ui/Button.tsx';
+import { Screen } from '#ui/Screen.tsx';
+import { Row } from '#ui/Stack.tsx';
+import { Text } from '#ui/Text.tsx';
+
+import { EmergencyDrill } from '../drills/EmergencyDrill.tsx';
+import type { StepProps } from './StepProps.ts';
+
+export function EmergencyStep({ question, heading, onAnswer }: StepProps<'emergency'>): ReactNode {
+  const [flying, setFlying] = useState(false);
+  const procedure = findProcedure(question.id);
+
+  if (flying && procedure) {
+    return (
+      <Screen layout="bleed">
+        <EmergencyDrill
+          procedure={procedure}
+          scope="memory"
+          onDone={(result) => onAnswer(gradeEmergency(result))}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      footer={
+        <Row>
+          <Button
+            label="Pass"
+            variant="outlined"
+            size="answer"
+            onPress={() => onAnswer(UNANSWERED)}
+          />
+          <Button label="Fly it" tone="danger" size="answer" grow onPress={() => setFlying(true)} />
+        </Row>
+      }
+    >
+      {heading}
+      <Text tone="muted">Show the examiner on the panel what you would do.</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Answer, Question } from '@checkride/core/oral';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, type ReactNode } from 'react';
+
+import { examinerCards } from '#catalog/oralMaterial.ts';
+import type { OralRecord } from '#store/orals/oralSettings.ts';
+import { answerOral } from '#store/orals/orals.ts';
+import { useStore } from '#store/useStore.ts';
+import { useAction } from '#ui/useAction.ts';
+import { useAppNavigation } from '#ui/useAppNavigation.ts';
+import { useScreenAwake } from '#ui/useScreenAwake.ts';
+
+import { ComputedStep } from './ComputedStep.tsx';
+import { EmergencyStep } from './EmergencyStep.tsx';
+import { OralActions } from './OralActions.tsx';
+import { QuestionHeading } from './QuestionHeading.tsx';
+import { RecallStep } from './RecallStep.tsx';
+import { useReadAloud } from './useReadAloud.ts';
+import { useSpeaking } from './useSpeaking.ts';
+
+interface Props {
+  oral: OralRecord;
+  index: number;
+  question: Question;
+  /** Keeps the question at this index up, though it is answered, until called with null. */
+  onHold: (index: number | null) => void;
+}
+
+/** Puts the current question, and stores its answer. */
+export function Examiner({ oral, index, question, onHold }: Props): ReactNode {
+  const navigation = useAppNavigation();
+  const store = useStore();
+  const [readAloud] = useReadAloud();
+  const given = oral.answers[index];
+
+  // Working a problem on paper takes longer than a phone waits to lock, and locking silences it.
+  const focused = useIsFocused();
+  useScreenAwake(focused);
+  useSpeaking(readAloud && focused && !given ? question.prompt : null);
+
+  const answer = useAction((reply: Answer) => {
+    if (question.kind === 'computed') onHold(index);
+    return answerOral(store, index, reply, examinerCards);
+  }, 'Your answer could not be saved.');
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => <OralActions oral={oral} onEnded={() => onHold(null)} />,
+    });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation, oral, onHold]);
+
+  const step = {
+    heading: <QuestionHeading oral={oral} index={index} question={question} />,
+    onAnswer: answer.run,
+  };
+  switch (question.kind) {
+    case 'recall':
+      return <RecallStep key={index} {...step} question={question} />;
+    case 'emergency':
+      return <EmergencyStep key={index} {...step} question={question} />;
+    case 'computed':
+      return (
+        <ComputedStep
+          key={index}
+          {...step}
+          question={question}
+          answer={given}
+          onNext={() => onHold(null)}
+        />
+      );
+  }
+}

@@ -1,0 +1,132 @@
+import {
+  TRANSCRIPTION_NOTICE,
+  tripPage,
+  workLoading,
+  workNavLog,
+  workRunway,
+  type Trip,
+} from '@checkride/core/trip';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Compass from 'lucide-react-native/icons/compass';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
+import Printer from 'lucide-react-native/icons/printer';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+
+import { usePorts } from '#ports/usePorts.ts';
+import { writeSetting } from '#store/settings/setting.ts';
+import { tripSetting } from '#store/trip/tripSetting.ts';
+import { useStore } from '#store/useStore.ts';
+import { Banner } from '#ui/Banner.tsx';
+import { Button } from '#ui/Button.tsx';
+import { Card } from '#ui/Card.tsx';
+import { Icon } from '#ui/Icon.tsx';
+import { IconTile } from '#ui/IconTile.tsx';
+import { Loaded } from '#ui/Loaded.tsx';
+import { Screen } from '#ui/Screen.tsx';
+import { Row, Stack } from '#ui/Stack.tsx';
+import { Text } from '#ui/Text.tsx';
+import { useToast } from '#ui/toast/useToast.ts';
+import { useAction } from '#ui/useAction.ts';
+import { useAppNavigation } from '#ui/useAppNavigation.ts';
+import { FindingRow } from '#ui/worksheet/FindingRow.tsx';
+
+import { useTrip } from './useTrip.ts';
+
+/** The log comes first, because it gives weight and balance its trip fuel. */
+const PARTS = [
+  {
+    screen: 'TripLog',
+    icon: Compass,
+    title: 'Navigation log',
+    purpose: 'Heading, time and fuel for each leg',
+    work: workNavLog,
+  },
+  {
+    screen: 'TripLoading',
+    icon: Scale,
+    title: 'Weight and balance',
+    purpose: 'Every limit, and the most fuel',
+    work: workLoading,
+  },
+  {
+    screen: 'TripTakeoff',
+    icon: PlaneTakeoff,
+    title: 'Takeoff',
+    purpose: 'Distance against the runway',
+    work: (trip: Trip) => workRunway(trip, 'takeoff'),
+  },
+  {
+    screen: 'TripLanding',
+    icon: PlaneLanding,
+    title: 'Landing',
+    purpose: 'Distance against the runway',
+    work: (trip: Trip) => workRunway(trip, 'landing'),
+  },
+] as const;
+
+export function TripScreen(): ReactNode {
+  return <Loaded value={useTrip()}>{({ trip }) => <Overview trip={trip} />}</Loaded>;
+}
+
+function Overview({ trip }: { trip: Trip }): ReactNode {
+  const navigation = useAppNavigation();
+  const { sharing } = usePorts();
+  const store = useStore();
+  const toast = useToast();
+  const parts = PARTS.map((part) => ({ ...part, sheet: part.work(trip).value?.sheet }));
+  const started = parts.some(({ sheet }) => sheet);
+
+  const print = useAction(
+    () => sharing.print(tripPage(trip, store.now())),
+    'The page could not be printed.',
+  );
+  const clear = useAction(async () => {
+    await writeSetting(store, tripSetting, {
+      ...tripSetting.fallback,
+      airplane: trip.draft.airplane,
+    });
+    toast.show({
+      message: 'Cleared all but your airplane',
+      undo: () => writeSetting(store, tripSetting, trip.draft),
+    });
+  }, 'The trip could not be cleared.');
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Print or save as PDF"
+          icon={Printer}
+          disabled={!started}
+          busy={print.pending}
+          onPress={print.run}
+        />
+      }
+    >
+      <Stack gap="sm">
+        {parts.map(({ screen, icon, title, purpose, sheet }) => (
+          <Card key={screen} onPress={() => navigation.navigate(screen)}>
+            <Row gap="md">
+              <IconTile icon={icon} />
+              <Stack gap="none" grow>
+                <Text strong>{title}</Text>
+                {sheet ? (
+                  <FindingRow {...sheet.verdict} />
+                ) : (
+                  <Text variant="small" tone="muted">
+                    {purpose}
+                  </Text>
+                )}
+              </Stack>
+              <Icon icon={ChevronRight} tone="muted" size={20} />
+            </Row>
+          </Card>
+        ))}
+      </Stack>
+      <Banner message={TRANSCRIPTION_NOTICE} />
+      {started && <Button label="Start a new trip" variant="plain" onPress={clear.run} />}
+    </Screen>
+  );
+}
