@@ -1,4 +1,4 @@
-import list from '@checkride/content/airports.json';
+import list from '@checkride/content/airports.json' with { type: 'json' };
 import { createAirportDirectory } from '@checkride/core/airports';
 
 // Reach this through `loadAirports`: importing it loads the whole list.

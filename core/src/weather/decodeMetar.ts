@@ -18,7 +18,10 @@ export interface Metar extends Conditions, Air {
 
 /** Remarks and trend forecasts repeat the observation's groups with other meanings. */
 const END_OF_OBSERVATION = /^(RMK|TEMPO|BECMG|INTER|NOSIG|PROB\d\d|FM\d{4,6})\b/;
-/** Observers in Japan measure the low layers, and leave slashes for high cloud above them. */
+/**
+ * In manned Japanese reports, slashes above measured layers are taken for high cloud. This follows
+ * the Aviation Weather Center's decoding of such reports, not a published rule.
+ */
 const JAPANESE_CIRRUS = /\bR[JO]\w\w \d{6}Z (?!AUTO).*(FEW|SCT)\d{3}\w* (BKN|OVC)\/{3}/;
 const TEMPERATURE = /^(M?\d\d)\/(M?\d\d|\/*|M|XX)$/;
 

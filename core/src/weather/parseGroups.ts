@@ -12,7 +12,7 @@ export const GROUP = {
   verticalVisibility: /^VV\d{3}$/,
   temperature: /^M?\d\d\/M?\d\d$/,
   altimeter: /^(A(2[5-9]|3[0-2])|Q(0[89]|10))\d\d$/,
-  weather: /^([-+]?([A-Z]{2}){1,5}|NSW|CAVOK)$/,
+  weather: /^[-+]?([A-Z]{2}){1,5}$/,
 };
 
 /** Real groups that the parser does not know, and a spelling of each that it does. */
@@ -40,9 +40,10 @@ export function parseGroups(groups: readonly string[]): IMetar {
   const first = (kind: RegExp) => all(kind).slice(0, 1);
   const wind = first(GROUP.wind);
   const trusted = [
-    ...wind,
+    // It would read a hurricane's 112 kt as 11, and lose the gust.
+    ...wind.map((group) => group.replace(/^(...)\d(?=\d\d)/, '$1')),
     ...(wind.length > 0 ? first(GROUP.windRange) : []),
-    ...all(GROUP.weather).filter((group) => group !== 'CAVOK'),
+    ...all(GROUP.weather),
     ...first(GROUP.visibility),
     ...all(GROUP.cloud),
     ...first(GROUP.verticalVisibility),

@@ -24,7 +24,7 @@ const GARBLED_VISIBILITY = /^(\d+|.*SM)$/;
 const NO_CEILING = /^(CLR|SKC|NSC|NCD|(FEW|SCT)\d{3}(CB|TCU)?)$/;
 const CEILING = /^(BKN|OVC|VV)\d{3}(CB|TCU)?$/;
 /** A ceiling without a readable height, or a low layer without a readable amount. */
-const PERHAPS_A_CEILING = /BKN|OVC|VV|^(?!FEW|SCT)\S?\D{2,3}0([0-2]\d|30)(\D|$)/;
+const PERHAPS_A_CEILING = /BKN|OVC|VV|^(?!FEW|SCT)(0VC|\D{0,4})0([0-2]\d|30)(?![\dV]|\/\d)/;
 
 /** Wind, visibility, weather and sky: the body of a METAR, or one period of a TAF. */
 export function readConditions(written: readonly string[]): Conditions {
@@ -51,7 +51,7 @@ function readWind({ wind }: IMetar, groups: readonly string[]): ReportedWind {
   if (!wind) return { windDir: null, windKt: null, gustKt: null, windRange: null };
   const { degrees = null, gust, minVariation: from, maxVariation: to, unit } = wind;
   const knots = (speed: number) => Math.round(speed * KNOTS_PER_UNIT[unit]);
-  // The parser reads two digits of the speed, so that a hurricane's 112 kt would be 11.
+  // The parser is shown only the last two digits of the speed.
   const speed = Number(groups.map((group) => GROUP.wind.exec(group)).find(Boolean)?.[2]);
   return {
     windDir: degrees,
@@ -73,7 +73,8 @@ function readVisibility({ visibility }: IMetar, groups: readonly string[]): Repo
   }
   const { value, unit, indicator } = visibility;
   return {
-    visSm: unit === DistanceUnit.Meters ? value / METERS_PER_SM : value,
+    // It also rounds 5/8 to 0.63.
+    visSm: unit === DistanceUnit.Meters ? value / METERS_PER_SM : Math.round(value * 8) / 8,
     visQualifier: indicator ? BOUNDS[indicator] : null,
   };
 }

@@ -1,4 +1,5 @@
 import type { AirportReport } from '@checkride/core/contract';
+import { HOUR, MINUTE } from '@checkride/core/time';
 
 export type StoredReport = Omit<AirportReport, 'atField'>;
 export type Position = NonNullable<AirportReport['position']>;
@@ -11,7 +12,7 @@ export interface AirportQuery {
 /** Past this, a station says nothing about the weather at a field. */
 export const NEARBY_NM = 100;
 const AT_FIELD_NM = 3;
-const CURRENT_MS = { metar: 90 * 60_000, taf: 12 * 3_600_000 };
+const CURRENT_MS = { metar: 90 * MINUTE, taf: 12 * HOUR };
 
 /**
  * An airport's own METAR and TAF, and in place of one that is missing or old, the nearest

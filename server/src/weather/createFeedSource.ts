@@ -1,13 +1,15 @@
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 
+import { MINUTE, SECOND } from '@checkride/core/time';
+
 import { readFeed } from './readFeed.ts';
 import { SourceBusyError, type WeatherSource } from './WeatherSource.ts';
 
 /** The Aviation Weather Center asks its clients to name themselves. */
 const USER_AGENT = 'checkride-study-weather/1.0';
 const TOO_MANY_REQUESTS = 429;
-const DEFAULT_BACKOFF_MS = 10 * 60_000;
+const DEFAULT_BACKOFF_MS = 10 * MINUTE;
 
 export interface FeedLimits {
   /** For the whole download. Shorter than the time between polls, so that two never overlap. */
@@ -19,7 +21,7 @@ export interface FeedLimits {
 /** Reads the Aviation Weather Center's two cache files from the folder at `folderUrl`. */
 export function createFeedSource(
   folderUrl: string,
-  { timeoutMs = 60_000, maxBytes = 80_000_000 }: FeedLimits = {},
+  { timeoutMs = MINUTE, maxBytes = 80_000_000 }: FeedLimits = {},
 ): WeatherSource {
   const folder = folderUrl.replace(/\/*$/, '/');
   return {
@@ -50,7 +52,7 @@ function refusal({ status, headers }: Response): Error {
   if (status !== TOO_MANY_REQUESTS) return new Error(message);
   return new SourceBusyError(
     message,
-    Number(headers.get('retry-after')) * 1000 || DEFAULT_BACKOFF_MS,
+    Number(headers.get('retry-after')) * SECOND || DEFAULT_BACKOFF_MS,
   );
 }
 

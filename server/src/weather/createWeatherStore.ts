@@ -1,4 +1,5 @@
 import { REPORT_KINDS, type ReportKind, type StationReport } from '@checkride/core/contract';
+import { HOUR } from '@checkride/core/time';
 import { sql } from 'kysely';
 
 import type { Database } from '../db/Database.ts';
@@ -20,9 +21,9 @@ type WeatherTables = {
 };
 
 /** A report misdated into the future would otherwise shut out its station's real ones. */
-const MAX_AHEAD_MS = 3_600_000;
+const MAX_AHEAD_MS = HOUR;
 /** Long enough to cover a station that closes for the weekend. */
-const KEEP_UNSEEN_MS = 72 * 3_600_000;
+const KEEP_UNSEEN_MS = 72 * HOUR;
 
 export interface WeatherStore {
   /** Takes a poll that is due and books the next. True for exactly one of all who ask. */

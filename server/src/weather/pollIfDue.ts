@@ -1,10 +1,10 @@
 import type { ReportKind } from '@checkride/core/contract';
+import { MINUTE } from '@checkride/core/time';
 
 import type { Clock } from '../Clock.ts';
 import type { WeatherStore } from './createWeatherStore.ts';
 import { SourceBusyError, type WeatherSource } from './WeatherSource.ts';
 
-const MINUTE = 60_000;
 /** The source renews its METAR file every minute, and its TAF file every ten. */
 const POLL_EVERY = { metar: 2 * MINUTE, taf: 10 * MINUTE };
 const RETRY_AFTER = { least: 2 * MINUTE, most: 60 * MINUTE };

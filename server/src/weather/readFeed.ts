@@ -35,7 +35,8 @@ export async function readFeed(
         if (field) fields.set(field, (fields.get(field) ?? '') + event.data);
       } else if (event.data === report) {
         const { data } = stationReportSchema.safeParse(toReport(kind, fields));
-        if (data) reports.push(data);
+        // A string cut from the document would keep its whole chunk in memory.
+        if (data) reports.push({ ...data, issuedAt: new Date(data.issuedAt).toISOString() });
         fields.clear();
       } else {
         field = null;

@@ -22,11 +22,16 @@ export function explainReport(raw: string): ExplainedGroup[] {
   let rules: readonly Rule[] = BODY_RULES;
   for (let rest = raw.replace(/\s+/g, ' ').trim(); rest;) {
     const group = explainNext(rest, rules);
-    groups.push(group);
+    groups.push(isStrayNumber(group, groups.at(-1)) ? { ...group, explanation: null } : group);
     if (group.text === 'RMK') rules = US_STATION.test(raw) ? REMARK_RULES : [];
     rest = rest.slice(group.text.length + 1);
   }
   return groups;
+}
+
+/** Four digits are a visibility, but not after free text, a correction's mark or the temperature. */
+function isStrayNumber({ text }: ExplainedGroup, before: ExplainedGroup | undefined): boolean {
+  return /^\d{4}$/.test(text) && (!before?.explanation || /^(COR|M?\d\d\/)/.test(before.text));
 }
 
 function explainNext(text: string, rules: readonly Rule[]): ExplainedGroup {
