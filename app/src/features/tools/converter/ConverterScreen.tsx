@@ -14,21 +14,15 @@ import { StyleSheet } from 'react-native';
 import { usePorts } from '#ports/usePorts.ts';
 import { Button } from '#ui/Button.tsx';
 import { Card } from '#ui/Card.tsx';
-import { ChoiceGroup } from '#ui/ChoiceGroup.tsx';
 import { NumberField } from '#ui/NumberField.tsx';
 import { Screen } from '#ui/Screen.tsx';
-import { Section } from '#ui/Section.tsx';
 import { Row } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { touch, typeScale } from '#ui/theme/tokens.ts';
 import { browserFontScale } from '#ui/theme/useFontScale.ts';
 import { useNumberFormat } from '../useNumberFormat.ts';
 import { FuelChoice, type Fuel } from './FuelChoice.tsx';
-
-const PAIR_CHOICES = Object.entries(UNIT_PAIRS).map(([id, { first, second, factor }]) => ({
-  value: id as UnitPairId,
-  label: factor === 'fuelDensity' ? 'Fuel gal – lb' : `${first.symbol} – ${second.symbol}`,
-}));
+import { PairPicker } from './PairPicker.tsx';
 
 const NOTHING_TYPED: Entry = { side: 'first', text: '' };
 /** These numerals start large, and a result must still fit its box. */
@@ -53,7 +47,7 @@ export function ConverterScreen(): ReactNode {
       value={side === entry.side ? entry.text : result}
       onChangeText={(text) => setEntries({ ...entries, [pairId]: { side, text } })}
       signed={pair.signed}
-      selectTextOnFocus
+      selectTextOnFocus={side !== entry.side && result !== ''}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={styles.value}
     />
@@ -75,9 +69,7 @@ export function ConverterScreen(): ReactNode {
         {field(swapped ? 'first' : 'second')}
       </Card>
       {pair.factor === 'fuelDensity' && <FuelChoice fuel={fuel} onChange={setFuel} />}
-      <Section title="Units">
-        <ChoiceGroup label="Units" choices={PAIR_CHOICES} value={pairId} onChange={setPairId} />
-      </Section>
+      <PairPicker value={pairId} onChange={setPairId} />
     </Screen>
   );
 }

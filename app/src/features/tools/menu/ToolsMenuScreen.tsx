@@ -24,7 +24,7 @@ export function ToolsMenuScreen(): ReactNode {
           <ListRow
             icon={ArrowLeftRight}
             title="Converter"
-            detail="Pressure, fuel, weight, distance and more"
+            detail="Pressure, fuel, weight and more"
             onPress={() => navigation.navigate('Converter')}
           />
           <ListRow
@@ -40,7 +40,7 @@ export function ToolsMenuScreen(): ReactNode {
           <ListRow
             icon={Navigation}
             title="GPS track"
-            detail={isRecording ? 'Recording now' : 'Record a flight, with large readouts'}
+            detail={isRecording ? 'Recording now' : 'Record a flight as you fly it'}
             trailing={isRecording && <Icon icon={CircleDot} tone="danger" />}
             onPress={() => navigation.navigate('Track')}
           />

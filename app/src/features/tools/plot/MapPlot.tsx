@@ -9,8 +9,14 @@ import { PlotCanvas } from './PlotCanvas.tsx';
 import { PlotLabel } from './PlotLabel.tsx';
 
 /** Room around the line for airport codes, the scale bar and the north arrow. */
-export const MAP_MARGIN = 40;
+export const MAP_MARGIN = 44;
 const LABEL = { width: 44, height: 30 };
+
+/** Labels near the bottom hang below their airport, away from the line, if they have room there. */
+function labelBaseline(y: number, height: number): number {
+  const hangs = y > 0.7 * height && height - y > space.xxl;
+  return hangs ? y + 20 : y - space.md;
+}
 
 interface Props {
   label: string;
@@ -28,7 +34,7 @@ export function MapPlot({ label, size, frame, airports, children }: Props): Reac
   const { width, height } = size;
   const inView = airports
     .map((airport) => ({ code: airport.code, ...frame.project(airport) }))
-    .filter(({ x, y }) => Math.min(x, y, width - x, height - y) >= space.xxl);
+    .filter(({ x, y }) => Math.min(x, y, width - x, height - y) >= LABEL.width / 2);
 
   return (
     <PlotCanvas label={label} {...size}>
@@ -36,7 +42,7 @@ export function MapPlot({ label, size, frame, airports, children }: Props): Reac
       {withoutOverlaps(inView, LABEL).map(({ code, x, y }) => (
         <G key={code}>
           <Circle cx={x} cy={y} r={4} fill={colors.card} stroke={colors.text} strokeWidth={1.5} />
-          <PlotLabel x={x} y={y - space.md} text={code} tone="text" />
+          <PlotLabel x={x} y={labelBaseline(y, height)} text={code} tone="text" />
         </G>
       ))}
       <Path d={`M${width - space.lg} ${space.md}l5 14l-5 -4l-5 4z`} fill={colors.muted} />

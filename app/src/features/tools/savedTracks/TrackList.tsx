@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { watchTracks } from '#store/tracks/tracks.ts';
 import type { TrackRecord } from '#store/tracks/trackSchema.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
+import { useAirports } from '#ui/airports/useAirports.ts';
 import { EmptyState } from '#ui/EmptyState.tsx';
 import { List } from '#ui/List.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
@@ -17,6 +18,8 @@ import { useNumberFormat } from '../useNumberFormat.ts';
 
 /** The saved tracks, newest first. Its children scroll with it, above the first. */
 export function TrackList({ children }: { children?: ReactNode }): ReactNode {
+  // Loaded while the pilot chooses, since every track's plot needs them.
+  useAirports();
   return (
     <Loaded value={useLiveQuery(watchTracks, 'saved')}>
       {(tracks) => (
@@ -29,7 +32,7 @@ export function TrackList({ children }: { children?: ReactNode }): ReactNode {
             <EmptyState
               icon={MapIcon}
               title="No tracks yet"
-              message="Start a GPS track before you taxi. When you stop it, the flight is kept here."
+              message="Start a GPS track before you taxi. Each flight is kept here."
             />
           }
         />

@@ -4,10 +4,12 @@ import { groundTrack, type Fix, type Progress } from '@checkride/core/track';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '#ui/Card.tsx';
 import { Icon } from '#ui/Icon.tsx';
 import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
+import { space } from '#ui/theme/tokens.ts';
 import { useNumberFormat } from '../useNumberFormat.ts';
 import { Destination } from './Destination.tsx';
 import { NearestAirport } from './NearestAirport.tsx';
@@ -40,7 +42,7 @@ export function Instruments({ fix, progress, now }: Props): ReactNode {
         </Text>
       </Row>
       <Card>
-        <Row wrap>
+        <Row wrap style={styles.grid}>
           <Readout label="Ground speed" value={whole(fix?.gsKt)} unit="kt" />
           <Readout
             label="Track"
@@ -56,3 +58,5 @@ export function Instruments({ fix, progress, now }: Props): ReactNode {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ grid: { rowGap: space.lg } });
