@@ -92,20 +92,22 @@ async function createRecorder(store: Store, location: LocationService): Promise<
     return trackId;
   }
 
+  async function resume(recording: Recording): Promise<boolean> {
+    if (!canResume(recording.progress, store.now())) return false;
+    if ((await location.checkAccess()) !== 'granted') return false;
+    await location.start(listener);
+    publish(recording);
+    return true;
+  }
+
   async function recover(): Promise<void> {
     const [track] = await firstValueFrom(watchTracks(store, 'recording'));
     if (!track) return;
     const recording = await loadRecording(store, track);
-    if (
-      canResume(recording.progress, store.now()) &&
-      (await location.checkAccess()) === 'granted'
-    ) {
-      await location.start(listener);
-      publish(recording);
-    } else {
-      await finishRecording(store, recording, lastActiveAt(recording.progress));
-      await location.stop();
-    }
+    // Whatever keeps the flight from resuming, it is saved.
+    if (await resume(recording).catch(() => false)) return;
+    await finishRecording(store, recording, lastActiveAt(recording.progress));
+    await location.stop();
   }
 
   await inTurn(recover);

@@ -1,7 +1,7 @@
 import type { TrackPoint } from '@checkride/core/track';
 import { getDefaultRevision, getDefaultRxDocumentMeta } from 'rxdb/plugins/core';
+import { readRecords } from '../readRecords.ts';
 import type { Store } from '../Store.ts';
-import { toRecords } from '../toRecords.ts';
 import { written } from '../written.ts';
 import type { TrackPointPage } from './trackPointSchema.ts';
 
@@ -10,12 +10,12 @@ const PAGE_SIZE = 32;
 /** In the order flown. */
 export async function readPoints(store: Store, trackId: string): Promise<TrackPoint[]> {
   const query = store.trackPoints.find({ selector: { trackId }, sort: [{ t: 'asc' }] });
-  return toRecords(await query.exec()).flatMap((page) => page.points);
+  return (await readRecords(query)).flatMap((page) => page.points);
 }
 
 /**
  * Goes straight to the collection's storage. `bulkUpsert` is not atomic, and caches each revision
- * of each page until a finalizer runs, which not every phone's engine has.
+ * of each page until the garbage collector gets to it.
  */
 async function putPages(store: Store, pages: TrackPointPage[]): Promise<void> {
   const { storageInstance } = store.trackPoints;

@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Route from 'lucide-react-native/icons/route';
@@ -32,6 +33,12 @@ export function ToolsMenuScreen(): ReactNode {
             title="Route distance"
             detail="Legs, courses and cross-country credit"
             onPress={() => navigation.navigate('Route')}
+          />
+          <ListRow
+            icon={ClipboardList}
+            title="Prepare the trip"
+            detail="Weight and balance, runway distances, navigation log"
+            onPress={() => navigation.navigate('Trip')}
           />
         </ListGroup>
       </Section>

@@ -5,12 +5,11 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import Route from 'lucide-react-native/icons/route';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { draftRouteSetting } from '#store/routes/draftRouteSetting.ts';
 import type { RouteRecord } from '#store/routes/routeSchema.ts';
 import { routeId, saveRoute } from '#store/routes/savedRoutes.ts';
-import { writeSetting } from '#store/settings/setting.ts';
+import type { Draft } from '#store/settings/useDraft.ts';
 import { useStore } from '#store/useStore.ts';
 import { Button } from '#ui/Button.tsx';
 import { EmptyState } from '#ui/EmptyState.tsx';
@@ -20,6 +19,7 @@ import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { space } from '#ui/theme/tokens.ts';
 import { useToast } from '#ui/toast/useToast.ts';
+import { UnsavedBanner } from '#ui/UnsavedBanner.tsx';
 import { useAction } from '#ui/useAction.ts';
 import { AddStops } from './AddStops.tsx';
 import { RouteDetails } from './RouteDetails.tsx';
@@ -27,29 +27,22 @@ import { SavedRouteRow } from './SavedRouteRow.tsx';
 
 interface Props {
   airports: AirportDirectory;
-  initialCodes: string[];
+  draft: Draft<string[]>;
   saved: RouteRecord[];
 }
 
-export function RouteEditor({ airports, initialCodes, saved }: Props): ReactNode {
+export function RouteEditor({ airports, draft, saved }: Props): ReactNode {
   const store = useStore();
   const toast = useToast();
   const list = useRef<FlashListRef<RouteRecord>>(null);
-  // Held here as well as in the store, so that quick taps never act on stops that are out of date.
-  const [codes, setCodes] = useState(initialCodes);
+  const codes = draft.value;
+  const change = (next: string[]) => draft.change(() => next);
 
   // A saved route can outlive one of its airports in the bundled list.
   const missing = codes.find((code) => !airports.find(code));
   const problem = missing ? `Airport not found: ${missing}` : routeProblem(codes);
   const isSaved = saved.some(({ id }) => id === routeId(codes));
   const save = useAction(() => saveRoute(store, codes), 'The route could not be saved.');
-
-  function change(next: string[]): void {
-    setCodes(next);
-    writeSetting(store, draftRouteSetting, next).catch(() =>
-      toast.show({ message: 'This route could not be kept for next time.', failure: true }),
-    );
-  }
 
   function replace(next: string[]): void {
     change(next);
@@ -89,6 +82,7 @@ export function RouteEditor({ airports, initialCodes, saved }: Props): ReactNode
         )}
         ListHeaderComponent={
           <Stack>
+            {draft.retrySave && <UnsavedBanner onRetry={draft.retrySave} />}
             <AddStops airports={airports} codes={codes} onChange={change} />
             {codes.length > 0 && (
               <RouteDetails

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { draftRouteSetting } from '#store/routes/draftRouteSetting.ts';
 import { watchRoutes } from '#store/routes/savedRoutes.ts';
-import { useSetting } from '#store/settings/useSetting.ts';
+import { useDraft } from '#store/settings/useDraft.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
 import { useAirports } from '#ui/airports/useAirports.ts';
 import { Loaded } from '#ui/Loaded.tsx';
@@ -9,7 +9,7 @@ import { RouteEditor } from './RouteEditor.tsx';
 
 export function RouteScreen(): ReactNode {
   const directory = useAirports();
-  const draftRoute = useSetting(draftRouteSetting);
+  const draftRoute = useDraft(draftRouteSetting);
   const savedRoutes = useLiveQuery(watchRoutes);
   return (
     <Loaded value={directory}>
@@ -17,7 +17,7 @@ export function RouteScreen(): ReactNode {
         <Loaded value={draftRoute}>
           {(draft) => (
             <Loaded value={savedRoutes}>
-              {(saved) => <RouteEditor airports={airports} initialCodes={draft} saved={saved} />}
+              {(saved) => <RouteEditor airports={airports} draft={draft} saved={saved} />}
             </Loaded>
           )}
         </Loaded>

@@ -55,8 +55,8 @@ export function TrackReview({ track, points }: Props): ReactNode {
       destructive: true,
     });
     if (!confirmed) return;
-    await deleteTrack(store, id);
     navigation.goBack();
+    await deleteTrack(store, id);
   }, 'The track could not be deleted.');
 
   const footer = (

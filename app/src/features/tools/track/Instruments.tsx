@@ -41,6 +41,11 @@ export function Instruments({ fix, progress, now }: Props): ReactNode {
           {elapsed}
         </Text>
       </Row>
+      {!progress.lastPoint && (
+        <Text variant="small" tone="muted">
+          Waiting for an accurate position. Give the device a view of the sky.
+        </Text>
+      )}
       <Card>
         <Row wrap style={styles.grid}>
           <Readout label="Ground speed" value={whole(fix?.gsKt)} unit="kt" />
