@@ -48,13 +48,13 @@ test('sideways, the panel zooms by wheel and buttons, and pans by finger and but
   await expect
     .poll(async () => (await picture(page).boundingBox()).y)
     .toBeGreaterThan(before.y + 100);
+  await press(page, 'Show zoom buttons');
   await (await touchscreen(page)).drag({ x: 200, y: 200 }, { x: 500, y: 200 });
   await expect
     .poll(async () => (await picture(page).boundingBox()).x)
     .toBeGreaterThan(before.x + 100);
 
-  await press(page, 'Show zoom buttons');
-  await press(page, 'Reset zoom, now 6.0×');
+  await page.keyboard.press('0');
   await expect(page.getByText('1.0×')).toBeVisible();
 });
 

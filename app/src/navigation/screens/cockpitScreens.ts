@@ -1,4 +1,5 @@
 import { lazyScreen } from '../lazyScreen.ts';
+import { swipesOfItsOwn } from '../swipesOfItsOwn.ts';
 
 export const cockpitScreens = {
   MemoryItems: {
@@ -13,14 +14,14 @@ export const cockpitScreens = {
       async () => (await import('#features/study/memory/MemoryItemScreen.tsx')).MemoryItemScreen,
     ),
     linking: 'memory/:procedureId',
-    options: { title: 'Memory Item' },
+    options: { title: 'Memory Item', ...swipesOfItsOwn },
   },
   Panel: {
     screen: lazyScreen(
       async () => (await import('#features/study/panel/PanelScreen.tsx')).PanelScreen,
     ),
     linking: 'panel',
-    options: { title: 'Cockpit Panel' },
+    options: { title: 'Cockpit Panel', ...swipesOfItsOwn },
   },
   CockpitPhotos: {
     screen: lazyScreen(
@@ -36,7 +37,7 @@ export const cockpitScreens = {
         (await import('#features/study/photos/CockpitPhotoScreen.tsx')).CockpitPhotoScreen,
     ),
     linking: 'panel/photos/:photoId',
-    options: { title: 'Cockpit Photo' },
+    options: { title: 'Cockpit Photo', ...swipesOfItsOwn },
   },
   Drills: {
     screen: lazyScreen(

@@ -6,6 +6,7 @@ import {
 } from '@checkride/core/drills';
 
 import type { AttemptRecord } from '../attempts/attemptSchema.ts';
+import { recordAttempt } from '../attempts/recordAttempt.ts';
 import { recordReviews, removeReviews } from '../reviews/recordReviews.ts';
 import type { Store } from '../Store.ts';
 
@@ -35,12 +36,7 @@ export async function recordDrill(
     answers.map((answer) => ({ ...answer, kind: kind === 'recite' ? 'recall' : 'drill' })),
   );
   try {
-    await store.attempts.insert({
-      ...drill,
-      id: store.newId(),
-      categoryIds: [],
-      correct: total - missedIds.length,
-    });
+    await recordAttempt(store, { ...drill, categoryIds: [], correct: total - missedIds.length });
   } catch (error) {
     // Or saving again would count the answers twice.
     await removeReviews(store, reviewIds);

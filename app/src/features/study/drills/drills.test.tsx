@@ -1,14 +1,17 @@
 import { regionsOf } from '@checkride/core/drills';
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { panel } from '#catalog/panel.ts';
 import { toRecords } from '#store/toRecords.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
+import { press as pressOne } from '../testing/press.ts';
+
 async function press(...names: string[]) {
-  for (const name of names) await fireEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) await pressOne(name);
 }
+
 const all = async (collection) => toRecords(await collection.find().exec());
 const trayNames = () =>
   within(screen.getByLabelText('Tray'))

@@ -5,6 +5,8 @@ import * as picker from 'expo-image-picker';
 import { photoPicker } from '#device/photoPicker.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
+import { press } from '../testing/press.ts';
+
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -12,9 +14,6 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const PHOTO = { uri: 'file:///cache/a.jpg', width: 4032, height: 3024, fileSize: 3e6 };
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function layOutViewer() {
   const viewer = await screen.findByTestId('zoom-view');
