@@ -1,4 +1,4 @@
-import { secondsBeforeExam } from '../goal/index.ts';
+import { SECONDS_PER_ANSWER, secondsBeforeExam } from '../goal/index.ts';
 import { horizonOf, lookAhead, type Horizon } from './lookAhead.ts';
 import { daysSince, fsrs, remember, type Memory, type QuickMisses, type Review } from './memory.ts';
 import { totalSeconds, type Item, type Student } from './Student.ts';
@@ -8,12 +8,14 @@ const VITAL_WEIGHT = 4;
 /** A missed item comes back no sooner than after this many others. */
 const REPEAT_GAP = 5;
 const MAX_TURNS = 4;
-/** The look-ahead is costly, so in a large collection only this many of the weakest get it. */
-const SHORTLIST = 1000;
+const MIN_SHORTLIST = 300;
 
-interface Candidate {
+interface Seen {
   item: Item;
   memory: Memory;
+}
+
+interface Candidate extends Seen {
   gain: number;
   /** How often this run has asked it. */
   turns: number;
@@ -41,7 +43,7 @@ const weightOf = (item: Item): number => (item.vital ? VITAL_WEIGHT : 1);
 const byGain = (a: { gain: number }, b: { gain: number }): number => b.gain - a.gain;
 
 export function planRun({ items, memories, time, now }: Student): Run {
-  const seen: { item: Item; memory: Memory }[] = [];
+  const seen: Seen[] = [];
   const unseen: Item[] = [];
   const quickMisses = { expected: 0, actual: 0 };
   for (const item of items) {
@@ -62,7 +64,7 @@ export function planRun({ items, memories, time, now }: Student): Run {
   return withNextItem({
     secondsLeft: time.secondsToday,
     answers: 0,
-    candidates: shortlist(seen, now)
+    candidates: shortlist(seen, time.secondsToday, now)
       .map(({ item, memory }) => {
         const gain = weightOf(item) * gainOfReview(memory.state, daysSince(memory, now));
         return { item, memory, gain, turns: 0, notBefore: 0 };
@@ -134,14 +136,16 @@ function chooseItem(run: Omit<Run, 'item'>): Item | null {
   return owed || weightOf(fresh) * run.gainOfNew > best.gain ? fresh : best.item;
 }
 
-function shortlist<Seen extends { item: Item; memory: Memory }>(seen: Seen[], now: number): Seen[] {
-  if (seen.length <= SHORTLIST) return seen;
+/** Looking ahead is costly, so only the weakest get it: twice as many as the run could ask. */
+function shortlist(seen: Seen[], seconds: number, now: number): Seen[] {
+  const size = Math.max(MIN_SHORTLIST, (2 * seconds) / SECONDS_PER_ANSWER.recall);
+  if (seen.length <= size) return seen;
   return seen
     .map((entry) => {
       const { retrievability } = fsrs.curve(daysSince(entry.memory, now), entry.memory.state);
       return { entry, gain: weightOf(entry.item) * (1 - retrievability) };
     })
     .sort(byGain)
-    .slice(0, SHORTLIST)
+    .slice(0, size)
     .map(({ entry }) => entry);
 }
