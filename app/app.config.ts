@@ -56,6 +56,7 @@ const config: ExpoConfig = {
     chunking: { mode: 'granular' },
   },
   plugins: [
+    '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
       { image: '../app/assets/splash.png', imageWidth: 160, backgroundColor: NAVY },

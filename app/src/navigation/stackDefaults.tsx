@@ -1,8 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ErrorBoundary } from '#ui/ErrorBoundary.tsx';
-import { Spinner } from '#ui/Spinner.tsx';
 import { fonts } from '#ui/theme/tokens.ts';
 
 const screenOptions: NativeStackNavigationOptions = {
@@ -15,8 +14,6 @@ export const stackDefaults = {
   screenOptions,
   // A fault in one screen leaves the header and the tabs working.
   screenLayout: ({ children }: { children: ReactElement }): ReactElement => (
-    <ErrorBoundary>
-      <Suspense fallback={<Spinner />}>{children}</Suspense>
-    </ErrorBoundary>
+    <ErrorBoundary>{children}</ErrorBoundary>
   ),
 };

@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
@@ -39,6 +40,12 @@ export function SettingsScreen(): ReactNode {
         </Text>
       </Section>
       <ListGroup>
+        <ListRow
+          icon={CalendarCheck}
+          title="Study plan"
+          detail="Certificate, checkride date and reminder"
+          onPress={() => navigation.navigate('StudyPlan')}
+        />
         <ListRow
           icon={Info}
           title="About"
