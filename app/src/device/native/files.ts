@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
 import type { Files } from '#ports/Files.ts';
 
@@ -13,11 +14,15 @@ export const files: Files = {
       const directory = new Directory(Paths.document, folder);
       return (directory.exists ? directory.list() : [])
         .filter((entry) => entry instanceof File)
-        .map((file) => ({
-          path: `${folder}/${file.name}`,
-          sizeBytes: file.size,
-          modifiedAt: file.lastModified ?? 0,
-        }));
+        .map((file) => `${folder}/${file.name}`);
+    }),
+
+  stat: (path) =>
+    promised(() => {
+      const file = fileAt(path);
+      // The size of a file that cannot be read is given as zero, which would pass for an empty one.
+      if (!file.exists) throw new Error(`${path} cannot be read`);
+      return { sizeBytes: file.size, modifiedAt: Math.round(file.lastModified ?? Date.now()) };
     }),
 
   async keep(temporaryUri, path) {
@@ -28,11 +33,15 @@ export const files: Files = {
 
   open: (path) => promised(() => ({ uri: fileAt(path).uri, release: () => undefined })),
 
+  async share(path, title) {
+    await shareAsync(fileAt(path).uri, { dialogTitle: title });
+  },
+
   remove: (path) =>
     promised(() => {
       const file = fileAt(path);
       if (file.exists) file.delete();
     }),
 
-  freeBytes: () => promised(() => Paths.availableDiskSpace),
+  hasRoomFor: (bytes) => promised(() => Paths.availableDiskSpace >= bytes),
 };

@@ -1,16 +1,23 @@
-import type { Files, StoredFile } from '#ports/Files.ts';
+import type { Files } from '#ports/Files.ts';
 
+import { safeFileName } from '../safeFileName.ts';
+import { download } from './download.ts';
 import { fileHandle, folderHandle } from './fileHandles.ts';
+import { hasRoomFor } from './hasRoomFor.ts';
+import { isDomError } from './isDomError.ts';
+
+const read = async (path: string): Promise<File> => (await fileHandle(path)).getFile();
 
 export const files: Files = {
   async list(folder) {
-    const found: StoredFile[] = [];
-    for await (const entry of (await folderHandle(folder)).values()) {
-      if (entry.kind !== 'file') continue;
-      const { name, size, lastModified } = await entry.getFile();
-      found.push({ path: `${folder}/${name}`, sizeBytes: size, modifiedAt: lastModified });
-    }
-    return found;
+    const paths: string[] = [];
+    for await (const name of (await folderHandle(folder)).keys()) paths.push(`${folder}/${name}`);
+    return paths;
+  },
+
+  async stat(path) {
+    const { size, lastModified } = await read(path);
+    return { sizeBytes: size, modifiedAt: lastModified };
   },
 
   async keep(temporaryUri, path) {
@@ -20,8 +27,21 @@ export const files: Files = {
   },
 
   async open(path) {
-    const uri = URL.createObjectURL(await (await fileHandle(path)).getFile());
+    const uri = URL.createObjectURL(await read(path));
     return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+
+  async share(path, title) {
+    const stored = await read(path);
+    const name = safeFileName(title) + path.slice(path.lastIndexOf('.'));
+    const offer = { files: [new File([stored], name, { type: stored.type })] };
+    if (!('canShare' in navigator && navigator.canShare(offer))) return download(stored, name);
+    try {
+      await navigator.share(offer);
+    } catch (error) {
+      // Unless the user closed the sheet, the browser refused the file, as it does a large one.
+      if (!isDomError(error, 'AbortError')) download(stored, name);
+    }
   },
 
   async remove(path) {
@@ -29,12 +49,9 @@ export const files: Files = {
     try {
       await (await folderHandle(folder)).removeEntry(name);
     } catch (error) {
-      if (!(error instanceof DOMException && error.name === 'NotFoundError')) throw error;
+      if (!isDomError(error, 'NotFoundError')) throw error;
     }
   },
 
-  async freeBytes() {
-    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage;
-  },
+  hasRoomFor,
 };

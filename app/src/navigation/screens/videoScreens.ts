@@ -8,4 +8,33 @@ export const videoScreens = {
     linking: '',
     options: { title: 'Videos' },
   },
+  VideoCategories: {
+    screen: lazyScreen(
+      async () =>
+        (await import('#features/videos/categories/CategoriesScreen.tsx')).CategoriesScreen,
+    ),
+    linking: 'categories',
+    options: { title: 'Categories' },
+  },
+  VideoRecorder: {
+    screen: lazyScreen(
+      async () => (await import('#features/videos/recorder/RecorderScreen.tsx')).RecorderScreen,
+    ),
+    linking: 'record',
+    options: { title: 'Recorder' },
+  },
+  SaveVideo: {
+    screen: lazyScreen(
+      async () => (await import('#features/videos/save/SaveVideoScreen.tsx')).SaveVideoScreen,
+    ),
+    linking: 'save/:videoId',
+    options: { title: 'Save Video' },
+  },
+  VideoPlayer: {
+    screen: lazyScreen(
+      async () => (await import('#features/videos/player/PlayerScreen.tsx')).PlayerScreen,
+    ),
+    linking: 'play/:videoId',
+    options: { title: 'Video' },
+  },
 };

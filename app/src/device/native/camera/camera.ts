@@ -1,3 +1,18 @@
+import { lazy } from 'react';
+
 import type { Camera } from '#ports/Camera.ts';
 
-export const camera: Camera = { extension: 'mp4' };
+import { salvage } from './salvage.ts';
+
+export const camera: Camera = {
+  async requestAccess() {
+    const { Camera: permissions } = await import('expo-camera');
+    if (!(await permissions.requestCameraPermissionsAsync()).granted) return 'cameraDenied';
+    if (!(await permissions.requestMicrophonePermissionsAsync()).granted) return 'microphoneDenied';
+    return 'granted';
+  },
+  Preview: lazy(async () => ({ default: (await import('./Preview.tsx')).Preview })),
+  Player: lazy(async () => ({ default: (await import('./Player.tsx')).Player })),
+  salvage,
+  inspect: async (uri) => (await import('./inspect.ts')).inspect(uri),
+};

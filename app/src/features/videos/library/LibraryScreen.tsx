@@ -1,12 +1,61 @@
-import type { ReactNode } from 'react';
+import Folders from 'lucide-react-native/icons/folders';
+import Video from 'lucide-react-native/icons/video';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 
+import { useLiveQuery } from '#store/useLiveQuery.ts';
+import { watchLibrary } from '#store/videos/watchLibrary.ts';
+import { Button } from '#ui/Button.tsx';
+import { IconButton } from '#ui/IconButton.tsx';
+import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
-import { Text } from '#ui/Text.tsx';
+import { useAppNavigation } from '#ui/useAppNavigation.ts';
+
+import { CategoryFilter } from './CategoryFilter.tsx';
+import { VideoGrid } from './VideoGrid.tsx';
 
 export function LibraryScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const library = useLiveQuery(watchLibrary);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  // The chosen category may since have been deleted, and with none but Uncategorized there is no filter.
+  const categories = library.data?.categories ?? [];
+  const filterable = categories.length > 1;
+  const category = filterable ? categories.find(({ id }) => id === chosenId) : undefined;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon={Folders}
+          label="Categories"
+          onPress={() => navigation.navigate('VideoCategories')}
+        />
+      ),
+    });
+  }, [navigation]);
+
   return (
-    <Screen>
-      <Text>No videos yet</Text>
+    <Screen
+      layout="list"
+      footer={
+        <Button
+          label="Record a video"
+          icon={Video}
+          size="answer"
+          onPress={() => navigation.navigate('VideoRecorder', { category: category?.name })}
+        />
+      }
+    >
+      {filterable && (
+        <CategoryFilter
+          categories={categories}
+          value={category?.id ?? null}
+          onChange={setChosenId}
+        />
+      )}
+      <Loaded value={library}>
+        {(loaded) => <VideoGrid key={category?.id} library={loaded} category={category} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,0 +1,38 @@
+// Answers each request with null once it is on disk, or with why it is not.
+import { fileHandle } from '../fileHandles.ts';
+import type { AppendRequest } from './openAppender.ts';
+
+/** What TypeScript's DOM types leave out, since only workers have it. */
+interface WorkerFileHandle extends FileSystemFileHandle {
+  createSyncAccessHandle: () => Promise<{
+    getSize: () => number;
+    write: (bytes: ArrayBuffer, options: { at: number }) => number;
+    truncate: (size: number) => void;
+    flush: () => void;
+    close: () => void;
+  }>;
+}
+
+async function append({ path, chunk }: AppendRequest): Promise<void> {
+  const bytes = await chunk.arrayBuffer();
+  const handle = (await fileHandle(path, { create: true })) as WorkerFileHandle;
+  const file = await handle.createSyncAccessHandle();
+  const at = file.getSize();
+  try {
+    if (file.write(bytes, { at }) !== bytes.byteLength) throw new Error('Storage is full');
+    file.flush();
+  } catch (error) {
+    // Half a chunk would leave the clip with a damaged end.
+    file.truncate(at);
+    throw error;
+  } finally {
+    file.close();
+  }
+}
+
+self.onmessage = ({ data }: MessageEvent<AppendRequest>) => {
+  append(data).then(
+    () => self.postMessage(null),
+    (error: unknown) => self.postMessage(String(error)),
+  );
+};

@@ -1,0 +1,4 @@
+/** Turns the camera and the microphone off. */
+export function closeStream(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop();
+}

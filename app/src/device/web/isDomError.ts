@@ -1,0 +1,3 @@
+export function isDomError(error: unknown, name: string): boolean {
+  return error instanceof DOMException && error.name === name;
+}

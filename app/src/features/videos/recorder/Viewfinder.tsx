@@ -1,0 +1,121 @@
+import { SECOND } from '@checkride/core/time';
+import {
+  formatBytes,
+  LOW_STORAGE_BYTES,
+  MIN_STORAGE_BYTES,
+  storageLevel,
+} from '@checkride/core/videos';
+import { useIsFocused } from '@react-navigation/native';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import { Suspense, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { exhaustMap, timer } from 'rxjs';
+
+import type { Facing, LiveCamera } from '#ports/Camera.ts';
+import { useLoadable } from '#ports/useLoadable.ts';
+import { usePorts } from '#ports/usePorts.ts';
+import { Banner } from '#ui/Banner.tsx';
+import { describeError } from '#ui/describeError.ts';
+import { IconButton } from '#ui/IconButton.tsx';
+import { Stack } from '#ui/Stack.tsx';
+import { column, space, touch } from '#ui/theme/tokens.ts';
+import { useTheme } from '#ui/theme/useTheme.ts';
+import { useLandscape } from '#ui/useLandscape.ts';
+import { useScreenAwake } from '#ui/useScreenAwake.ts';
+
+import { Elapsed } from './Elapsed.tsx';
+import { NoCamera } from './NoCamera.tsx';
+import { Shutter } from './Shutter.tsx';
+import { useRecording } from './useRecording.ts';
+
+/** Notices space that the pilot went away to free, and warns ahead of an automatic stop. */
+const STORAGE_CHECK_PERIOD = 10 * SECOND;
+
+const STORAGE_WARNINGS = {
+  low: {
+    tone: 'caution',
+    title: 'Storage is low',
+    message: `Less than ${formatBytes(LOW_STORAGE_BYTES)} is free. Recording stops by itself at ${formatBytes(MIN_STORAGE_BYTES)}.`,
+  },
+  full: {
+    tone: 'danger',
+    title: 'Not enough storage to record',
+    message: `Less than ${formatBytes(MIN_STORAGE_BYTES)} is free. Delete some videos or other files first.`,
+  },
+} as const;
+
+interface Props {
+  category: string | undefined;
+  onRetry: () => void;
+}
+
+export function Viewfinder({ category, onRetry }: Props): ReactNode {
+  const { camera, files } = usePorts();
+  const focused = useIsFocused();
+  const landscape = useLandscape();
+  const opacity = useTheme().imageOpacity;
+  const [facing, setFacing] = useState<Facing>('back');
+  const [live, setLive] = useState<LiveCamera | null>(null);
+  const [fault, setFault] = useState<string>();
+  const { phase, start, stop } = useRecording(category);
+  const storage = useLoadable(() =>
+    timer(0, STORAGE_CHECK_PERIOD).pipe(exhaustMap(() => storageLevel(files.hasRoomFor))),
+  ).data;
+
+  const idle = phase === 'idle';
+  const cameraOn = focused || !idle;
+  if (live && !cameraOn) setLive(null);
+  useScreenAwake(cameraOn);
+
+  if (fault !== undefined && idle) return <NoCamera cause={fault} onRetry={onRetry} />;
+
+  const otherFacing = facing === 'back' ? 'front' : 'back';
+  return (
+    <View style={[styles.fill, landscape && styles.sideways]}>
+      <View style={styles.fill}>
+        <View style={[StyleSheet.absoluteFill, { opacity }]}>
+          <Suspense>
+            {cameraOn && (
+              <camera.Preview
+                facing={facing}
+                onLive={setLive}
+                onFault={(error) => setFault(describeError(error))}
+              />
+            )}
+          </Suspense>
+        </View>
+        <Stack style={styles.notices}>
+          {phase === 'recording' && <Elapsed />}
+          {storage && storage !== 'ample' && <Banner {...STORAGE_WARNINGS[storage]} />}
+        </Stack>
+      </View>
+      <View style={[styles.controls, !landscape && styles.sideways]}>
+        <View style={styles.slot} />
+        <Shutter
+          phase={phase}
+          disabled={idle && (!live || storage === 'full')}
+          onPress={() => (idle && live ? start(live) : stop())}
+        />
+        <View style={styles.slot}>
+          {idle && (
+            <IconButton
+              icon={SwitchCamera}
+              label={`Use the ${otherFacing} camera`}
+              tone="text"
+              outlined
+              onPress={() => setFacing(otherFacing)}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideways: { flexDirection: 'row' },
+  notices: { ...column, padding: space.md },
+  controls: { alignItems: 'center', justifyContent: 'center', gap: space.xl, padding: space.lg },
+  slot: { width: touch.minimum, height: touch.minimum },
+});
