@@ -39,7 +39,7 @@ flightTest('a flight recorded offline survives a reload and exports', async ({ p
   await press(page, 'Start');
 
   await expect(readout(page, 'Ground speed: 90 kt')).toBeVisible();
-  await expect(readout(page, /Track: 28\d° magnetic · 295° true/)).toBeVisible();
+  await expect(readout(page, /Magnetic track: 28\d° 295° true/)).toBeVisible();
   await expect(readout(page, /GPS altitude: (99|100)\d ft/)).toBeVisible();
   await expect(page.getByText('KPAO · Palo Alto')).toBeVisible();
 

@@ -50,7 +50,7 @@ export function TrackPlot({ points }: { points: readonly TrackPoint[] }): ReactN
         <Circle cx={start.x} cy={start.y} r={MARKER} fill={colors.success} stroke={colors.card} />
       </MapPlot>
       <Text variant="caption" tone="muted">
-        The flight starts at the dot and ends at the square.
+        Starts at the dot, ends at the square.
       </Text>
       {gaps.length > 0 && (
         <Text variant="caption" tone="caution">

@@ -50,9 +50,9 @@ export function Instruments({ fix, progress, now }: Props): ReactNode {
         <Row wrap style={styles.grid}>
           <Readout label="Ground speed" value={whole(fix?.gsKt)} unit="kt" />
           <Readout
-            label="Track"
+            label="Magnetic track"
             value={track && formatDirection(track.magnetic)}
-            unit={track ? `magnetic · ${formatDirection(track.true)} true` : 'magnetic'}
+            unit={`${track ? formatDirection(track.true) : '–'} true`}
           />
           <Readout label="GPS altitude" value={whole(fix?.altFt)} unit="ft above sea level" />
           <Readout label="Distance flown" value={format.plain(progress.distanceNm, 1)} unit="NM" />
@@ -64,4 +64,4 @@ export function Instruments({ fix, progress, now }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ grid: { rowGap: space.lg } });
+const styles = StyleSheet.create({ grid: { alignItems: 'flex-start', rowGap: space.lg } });

@@ -55,7 +55,7 @@ test('shows every readout, then dashes when fixes stop', async () => {
   for (const reading of [
     'Time elapsed: 0:20',
     'Ground speed: 90 kt',
-    'Track: 347° magnetic · 360° true',
+    'Magnetic track: 347° 360° true',
     'GPS altitude: 1000 ft above sea level',
     'Distance flown: 0.5 NM',
     'Distance to the nearest airport: 0.5 NM',
