@@ -38,12 +38,12 @@ export interface ClipFacts {
   thumbnailUri: string;
 }
 
-/** Makes and shows videos. The components load their code when first drawn, and fill their parent. */
+/** Makes and shows videos. Its two components fill their parent. */
 export interface Camera {
   /** Asks for the camera and the microphone, unless the user has already answered. */
   requestAccess: () => Promise<CameraAccess>;
-  Preview: ComponentType<PreviewProps>;
-  Player: ComponentType<PlayerProps>;
+  loadPreview: () => Promise<ComponentType<PreviewProps>>;
+  loadPlayer: () => Promise<ComponentType<PlayerProps>>;
   /** Brings into the folder any recording that the app's death left in a temporary place. */
   salvage: (folder: string) => Promise<unknown>;
   /** Rejects if the clip cannot be decoded. */

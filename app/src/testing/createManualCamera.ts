@@ -27,11 +27,15 @@ export function createManualCamera(files) {
         stop.addEventListener('abort', () => camera.interrupt());
       }),
     requestAccess: async () => camera.access,
-    Preview: function Preview({ facing, onLive }) {
-      useEffect(() => onLive(camera), [onLive]);
-      return createElement('View', { accessibilityLabel: `${facing} camera` });
-    },
-    Player: (props) => createElement('View', { ...props, testID: 'player' }),
+    loadPreview: async () =>
+      function Preview({ facing, onLive }) {
+        useEffect(() => onLive(camera), [onLive]);
+        return createElement('View', { accessibilityLabel: `${facing} camera` });
+      },
+    loadPlayer: async () =>
+      function Player(props) {
+        return createElement('View', { ...props, testID: 'player' });
+      },
     salvage: async () => {},
     inspect: async () => ({ durationSec: 10, thumbnailUri: 'file:///cache/thumbnail.jpg' }),
   };

@@ -18,6 +18,7 @@ export async function saveAs(page, title, category = 'Uncategorized') {
   await page.getByRole('radio', { name: category }).click();
   await button(page, 'Save').click();
   await expect(tile(page, title)).toBeVisible();
+  await expect(page).toHaveURL('/videos');
 }
 
 /** Opens a tile and waits until frames are being shown. Gives the video element. */

@@ -1,5 +1,3 @@
-import { lazy } from 'react';
-
 import type { Camera } from '#ports/Camera.ts';
 
 import { salvage } from './salvage.ts';
@@ -11,8 +9,8 @@ export const camera: Camera = {
     if (!(await permissions.requestMicrophonePermissionsAsync()).granted) return 'microphoneDenied';
     return 'granted';
   },
-  Preview: lazy(async () => ({ default: (await import('./Preview.tsx')).Preview })),
-  Player: lazy(async () => ({ default: (await import('./Player.tsx')).Player })),
+  loadPreview: async () => (await import('./Preview.tsx')).Preview,
+  loadPlayer: async () => (await import('./Player.tsx')).Player,
   salvage,
   inspect: async (uri) => (await import('./inspect.ts')).inspect(uri),
 };

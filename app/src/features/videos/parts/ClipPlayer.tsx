@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import VideoOff from 'lucide-react-native/icons/video-off';
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFileUri } from '#ports/useFileUri.ts';
+import { useLoadable } from '#ports/useLoadable.ts';
 import { usePorts } from '#ports/usePorts.ts';
 import type { VideoRecord } from '#store/videos/videoSchema.ts';
 import { Button } from '#ui/Button.tsx';
 import { EmptyState } from '#ui/EmptyState.tsx';
+import { Loaded } from '#ui/Loaded.tsx';
 import { radius } from '#ui/theme/tokens.ts';
 
 import { useDarkTheme } from './useDarkTheme.ts';
@@ -19,7 +21,7 @@ interface Props {
 }
 
 export function ClipPlayer({ video, inline = false }: Props): ReactNode {
-  const { Player } = usePorts().camera;
+  const player = useLoadable(usePorts().camera.loadPlayer);
   const { colors, imageOpacity } = useDarkTheme();
   const file = useFileUri(video.path);
   const focused = useIsFocused();
@@ -47,17 +49,19 @@ export function ClipPlayer({ video, inline = false }: Props): ReactNode {
         { backgroundColor: colors.background, opacity: imageOpacity },
       ]}
     >
-      <Suspense>
-        {file.status === 'ready' && (
-          <Player
-            uri={file.data}
-            label={video.title}
-            autoPlay={!inline}
-            inView={focused}
-            onFault={() => setFailed(true)}
-          />
-        )}
-      </Suspense>
+      <Loaded value={player}>
+        {(Player) =>
+          file.status === 'ready' && (
+            <Player
+              uri={file.data}
+              label={video.title}
+              autoPlay={!inline}
+              inView={focused}
+              onFault={() => setFailed(true)}
+            />
+          )
+        }
+      </Loaded>
     </View>
   );
 }

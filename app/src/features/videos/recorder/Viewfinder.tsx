@@ -7,7 +7,7 @@ import {
 } from '@checkride/core/videos';
 import { useIsFocused } from '@react-navigation/native';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { exhaustMap, timer } from 'rxjs';
 
@@ -17,6 +17,7 @@ import { usePorts } from '#ports/usePorts.ts';
 import { Banner } from '#ui/Banner.tsx';
 import { describeError } from '#ui/describeError.ts';
 import { IconButton } from '#ui/IconButton.tsx';
+import { Loaded } from '#ui/Loaded.tsx';
 import { Stack } from '#ui/Stack.tsx';
 import { column, space, touch } from '#ui/theme/tokens.ts';
 import { useTheme } from '#ui/theme/useTheme.ts';
@@ -51,6 +52,7 @@ interface Props {
 
 export function Viewfinder({ category, onRetry }: Props): ReactNode {
   const { camera, files } = usePorts();
+  const preview = useLoadable(camera.loadPreview);
   const focused = useIsFocused();
   const landscape = useLandscape();
   const opacity = useTheme().imageOpacity;
@@ -74,15 +76,17 @@ export function Viewfinder({ category, onRetry }: Props): ReactNode {
     <View style={[styles.fill, landscape && styles.sideways]}>
       <View style={styles.fill}>
         <View style={[StyleSheet.absoluteFill, { opacity }]}>
-          <Suspense>
-            {cameraOn && (
-              <camera.Preview
-                facing={facing}
-                onLive={setLive}
-                onFault={(error) => setFault(describeError(error))}
-              />
-            )}
-          </Suspense>
+          <Loaded value={preview}>
+            {(Preview) =>
+              cameraOn && (
+                <Preview
+                  facing={facing}
+                  onLive={setLive}
+                  onFault={(error) => setFault(describeError(error))}
+                />
+              )
+            }
+          </Loaded>
         </View>
         <Stack style={styles.notices}>
           {phase === 'recording' && <Elapsed />}
