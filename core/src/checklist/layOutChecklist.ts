@@ -26,7 +26,7 @@ const STEP_END = WIDTH - MARGIN - 10;
 const STEP_SIZE = 14;
 const SHORTEST_LEADER = 14;
 
-const TITLE: Type = { size: 21, bold: true, tone: 'text' };
+const TITLE: Type = { size: 20, bold: true, tone: 'text' };
 const SMALL: Type = { size: 11.5, bold: false, tone: 'muted' };
 const CONDITION: Type = { size: 14, bold: true, tone: 'condition' };
 

@@ -45,6 +45,8 @@ const controlSchema = z.strictObject({
   regions: z.array(contentIdSchema),
   /** Its position in cruise, as the drawing shows it. */
   rest: contentIdSchema.optional(),
+  /** Another control whose position decides the right one for this, and so is shown with it. */
+  dependsOn: contentIdSchema.optional(),
   positions: z
     .array(z.strictObject({ id: contentIdSchema, label: text, sets: positionsSchema.optional() }))
     .min(2),

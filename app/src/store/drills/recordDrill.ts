@@ -16,6 +16,8 @@ export interface FinishedDrill extends DrillSummary {
   finishedAt: number;
 }
 
+const REVIEW_KINDS = { find: 'choice', fly: 'drill', recite: 'recall' } as const;
+
 export function scoreOfDrill({
   startedAt,
   finishedAt,
@@ -33,7 +35,7 @@ export async function recordDrill(
   const earlier = await store.attempts.find({ selector: { kind, subject } }).exec();
   const reviewIds = await recordReviews(
     store,
-    answers.map((answer) => ({ ...answer, kind: kind === 'recite' ? 'recall' : 'drill' })),
+    answers.map((answer) => ({ ...answer, kind: REVIEW_KINDS[kind] })),
   );
   try {
     await recordAttempt(store, { ...drill, categoryIds: [], correct: total - missedIds.length });

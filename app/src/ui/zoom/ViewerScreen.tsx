@@ -12,11 +12,18 @@ interface Props {
   layout?: 'bleed' | 'scroll';
   /** The last is the main one. */
   actions: { label: string; icon: Glyph; onPress: () => void }[];
+  /** Gives the footer's room to something that the screen shows for now. */
+  hideFooter?: boolean;
   children: ReactNode;
 }
 
 /** A screen for a picture. Held sideways it has no height to spare, so its actions go in the header. */
-export function ViewerScreen({ layout = 'bleed', actions, children }: Props): ReactNode {
+export function ViewerScreen({
+  layout = 'bleed',
+  actions,
+  hideFooter,
+  children,
+}: Props): ReactNode {
   const navigation = useAppNavigation();
   const landscape = useLandscape();
 
@@ -45,7 +52,7 @@ export function ViewerScreen({ layout = 'bleed', actions, children }: Props): Re
     </Row>
   );
   return (
-    <Screen layout={layout} footer={landscape ? null : buttons}>
+    <Screen layout={layout} footer={landscape || hideFooter ? null : buttons}>
       {children}
     </Screen>
   );

@@ -1,4 +1,10 @@
-import { type Control, controlsIn, type Move } from '@checkride/core/drills';
+import {
+  type Control,
+  controlsIn,
+  describeMove,
+  type Move,
+  type Positions,
+} from '@checkride/core/drills';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +18,7 @@ import { KeyGrid } from './KeyGrid.tsx';
 
 interface Props {
   held: Control | undefined;
+  positions: Positions;
   /** The right move, once it has been shown. */
   shown: Move | undefined;
   onReach: (control: Control | undefined) => void;
@@ -19,15 +26,18 @@ interface Props {
 }
 
 /** The positions of the control in hand, or else the tray of things that are not on the panel. */
-export function ControlDock({ held, shown, onReach, onMove }: Props): ReactNode {
+export function ControlDock({ held, positions, shown, onReach, onMove }: Props): ReactNode {
   const [listing, setListing] = useState(false);
 
   if (held) {
+    const control = held.dependsOn;
+    const position = control && positions[control];
     return (
       <View>
-        <Row>
-          <Text role="heading" aria-level={2} strong grow style={styles.name}>
+        <Row spread wrap gap="none">
+          <Text role="heading" aria-level={2} strong style={styles.name}>
             {held.name}
+            {control && position ? ` (${describeMove(cockpit, { control, position })})` : null}
           </Text>
           <Button label="Let go" variant="plain" onPress={() => onReach(undefined)} />
         </Row>
@@ -63,4 +73,4 @@ export function ControlDock({ held, shown, onReach, onMove }: Props): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ name: { paddingLeft: space.lg } });
+const styles = StyleSheet.create({ name: { flexShrink: 1, paddingLeft: space.lg } });

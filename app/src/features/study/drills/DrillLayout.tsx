@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { column, space } from '#ui/theme/tokens.ts';
 import { useLandscape } from '#ui/useLandscape.ts';
 
+import { Prompt, type PromptProps } from './Prompt.tsx';
+
 interface Props {
-  prompt: ReactNode;
+  prompt: PromptProps;
   /** Grows to take the spare room. */
   panel: ReactNode;
   /** What the thumb works. */
@@ -13,17 +15,23 @@ interface Props {
 }
 
 export function DrillLayout({ prompt, panel, dock }: Props): ReactNode {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  // On a small screen or with large text, a verdict or a branch would go unseen above the dock.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [prompt.lead, prompt.message]);
+
   return useLandscape() ? (
     <View style={styles.sideBySide}>
       <View style={styles.panel}>{panel}</View>
-      <ScrollView style={styles.side} contentContainerStyle={styles.content}>
-        {prompt}
+      <ScrollView ref={scroller} style={styles.side} contentContainerStyle={styles.content}>
+        <Prompt {...prompt} />
         {dock}
       </ScrollView>
     </View>
   ) : (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {prompt}
+    <ScrollView ref={scroller} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <Prompt {...prompt} />
       {panel}
       {dock}
     </ScrollView>

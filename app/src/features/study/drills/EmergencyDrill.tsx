@@ -24,7 +24,6 @@ import { DrillLayout } from './DrillLayout.tsx';
 import { DrillResult } from './DrillResult.tsx';
 import { EndButtons } from './EndButtons.tsx';
 import { LivePanel } from './LivePanel.tsx';
-import { Prompt } from './Prompt.tsx';
 import { promptFor } from './promptFor.ts';
 import { useDrillRecord } from './useDrillRecord.ts';
 
@@ -87,6 +86,7 @@ export function EmergencyDrill({ procedure, scope, onDone, onAgain }: Props): Re
   ) : (
     <ControlDock
       held={held}
+      positions={flight.positions}
       shown={openMistake(flight)?.step.moves[0]}
       onReach={reach}
       onMove={move}
@@ -95,7 +95,7 @@ export function EmergencyDrill({ procedure, scope, onDone, onAgain }: Props): Re
 
   return (
     <DrillLayout
-      prompt={<Prompt {...promptFor(procedure, flight)} />}
+      prompt={promptFor(procedure, flight)}
       panel={
         <LivePanel positions={flight.positions} held={held} closeUp={closeUp} onReach={reach} />
       }

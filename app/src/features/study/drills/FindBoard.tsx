@@ -22,7 +22,7 @@ import type { Marker } from '../panel/Outline.tsx';
 import { DrillLayout } from './DrillLayout.tsx';
 import { KeyGrid } from './KeyGrid.tsx';
 import { PanelWindow } from './PanelWindow.tsx';
-import { Prompt } from './Prompt.tsx';
+import type { PromptProps } from './Prompt.tsx';
 
 /** In panel units. On a phone it makes a circuit breaker a thumb wide. */
 const MAGNIFIER = { width: 96, height: 56 };
@@ -64,23 +64,22 @@ export function FindBoard({ question: { target, choices }, progress, onNext }: P
     ...(answer ? boxesOf(target) : []).map((box): Marker => ({ box, tone: 'success' })),
   ];
 
-  const prompt = answer ? (
-    <Prompt
-      tone={found ? 'success' : 'danger'}
-      icon={found ? Check : Cross}
-      lead={found ? 'Right' : wrong ? `No. You chose: ${wrong.name}` : 'Counted as an error'}
-      message={target.name}
-      detail={target.place}
-    />
-  ) : (
-    <Prompt
-      tone="action"
-      icon={Crosshair}
-      lead={`Find ${progress}`}
-      message={target.name}
-      detail="Touch the panel to aim, then the control in the close-up."
-    />
-  );
+  const miss = wrong ? `No. You chose: ${wrong.name}` : 'Counted as an error';
+  const prompt: PromptProps = answer
+    ? {
+        tone: found ? 'success' : 'danger',
+        icon: found ? Check : Cross,
+        lead: found ? 'Right' : miss,
+        message: target.name,
+        detail: target.place,
+      }
+    : {
+        tone: 'action',
+        icon: Crosshair,
+        lead: `Find ${progress}`,
+        message: target.name,
+        detail: 'Touch the panel to aim, then the control in the close-up.',
+      };
 
   const windows = (
     <>

@@ -32,6 +32,7 @@ export function PanelScreen(): ReactNode {
 
   return (
     <ViewerScreen
+      hideFooter={chosen !== undefined}
       actions={[
         { label: 'Controls', icon: List, onPress: () => setListing(true) },
         { label: 'Photos', icon: Camera, onPress: () => navigation.navigate('CockpitPhotos') },
