@@ -20,6 +20,8 @@
       body,
       #root {
         height: 100%;
+        /* A swipe across a card must not go back a page, nor a pull reload it. */
+        overscroll-behavior: none;
       }
       body {
         margin: 0;
