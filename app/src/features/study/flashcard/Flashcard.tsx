@@ -128,7 +128,14 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   fill: { flexGrow: 1 },
-  face: { flexGrow: 1, gap: space.md, padding: space.lg, userSelect: 'none' },
+  face: {
+    flexGrow: 1,
+    gap: space.md,
+    padding: space.lg,
+    userSelect: 'none',
+    // A browser would otherwise take a swipe to the right for its own Back.
+    touchAction: 'pan-y pinch-zoom',
+  },
   pressed: { backgroundColor: colors.tint },
   heading: { minHeight: space.xl },
   middle: {

@@ -1,3 +1,5 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import MessageQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
@@ -10,8 +12,20 @@ const REHEARSALS = [
   {
     screen: 'Drills',
     title: 'Cockpit Drills',
-    detail: 'Find the controls, fly the emergencies',
+    detail: 'Chair-fly the emergencies',
     icon: Timer,
+  },
+  {
+    screen: 'MockOral',
+    title: 'Mock Oral',
+    detail: 'An examiner’s trip, task by task',
+    icon: MessageQuestion,
+  },
+  {
+    screen: 'ExamDay',
+    title: 'Exam Day',
+    detail: 'Papers and inspections to check',
+    icon: ClipboardCheck,
   },
 ] as const;
 

@@ -7,7 +7,6 @@ import { studyGoalSetting } from '#store/reviews/studyGoalSetting.ts';
 import { readSetting, writeSetting } from '#store/settings/setting.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
 import { useStore } from '#store/useStore.ts';
-import { ChoiceGroup, type Choice } from '#ui/ChoiceGroup.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
@@ -17,11 +16,7 @@ import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { countCards } from '../flashcard/countCards.ts';
 import { DeckRow } from '../flashcard/DeckRow.tsx';
-
-const CERTIFICATES: Choice<Certificate>[] = [
-  { value: 'sport', label: 'Sport pilot' },
-  { value: 'private', label: 'Private pilot' },
-];
+import { CertificateChoice } from '../oral/CertificateChoice.tsx';
 
 export function OralDecksScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -38,12 +33,7 @@ export function OralDecksScreen(): ReactNode {
         {({ certificate, decks, statuses }) => (
           <>
             <Section title="Your checkride">
-              <ChoiceGroup
-                label="Certificate"
-                choices={CERTIFICATES}
-                value={certificate}
-                onChange={choose.run}
-              />
+              <CertificateChoice value={certificate} onChange={choose.run} />
               <Text variant="caption" tone="muted">
                 {certificate
                   ? 'Cards for the other certificate are left out of decks, quizzes and search.'

@@ -13,10 +13,11 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
 }
 
 export function Feedback({ card, correct, onLayout }: Props): ReactNode {
-  const verdict = correct ? 'Correct' : `Incorrect. The answer: ${card.answer}`;
+  const verdict = correct ? 'Correct' : 'Incorrect. The right answer is:';
+  const spoken = correct ? verdict : `${verdict} ${card.answer}`;
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(verdict);
-  }, [verdict]);
+    AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
 
   return (
     <Card onLayout={onLayout}>
@@ -24,6 +25,7 @@ export function Feedback({ card, correct, onLayout }: Props): ReactNode {
         <Text role="alert" strong tone={correct ? 'success' : 'danger'}>
           {verdict}
         </Text>
+        {!correct && <Text strong>{card.answer}</Text>}
         {card.why ? <Text variant="small">{card.why}</Text> : null}
       </Stack>
       {card.source ? <SourceNote source={card.source} /> : null}
