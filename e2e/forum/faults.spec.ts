@@ -27,7 +27,7 @@ test('with the server down, sign-in offers Retry and the rest of the app works',
 }) => {
   await page.route('**/api/**', (route) => route.abort());
   await page.goto('/forum');
-  await field(page, 'E-mail address').fill('down@example.test');
+  await field(page, 'Email address').fill('down@example.test');
   await button(page, 'Send me a code').click();
   await expect(page.getByRole('alert')).toContainText("Can't sign in — retry");
 

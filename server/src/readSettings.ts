@@ -13,7 +13,7 @@ const addressIn = (sender: string): string => /<(.+)>\s*$/.exec(sender)?.[1] ?? 
 
 const sender = z
   .string('is missing. Example: forum@example.com')
-  .refine((value) => /^[^\s@]+@[^\s@]+$/.test(addressIn(value)), 'must be an e-mail address');
+  .refine((value) => /^[^\s@]+@[^\s@]+$/.test(addressIn(value)), 'must be an email address');
 
 const count = (max: number): z.ZodType<number> => {
   const error = `must be a whole number up to ${max}`;

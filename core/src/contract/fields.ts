@@ -29,7 +29,7 @@ export const query = sized(oneLine, LIMITS.query);
 export const text = sized(storable.trim(), LIMITS.text);
 export const password = sized(storable, LIMITS.password);
 
-const NOT_AN_EMAIL = 'Enter an e-mail address such as name@example.com.';
+const NOT_AN_EMAIL = 'Enter an email address such as name@example.com.';
 export const email = z
   .string({ error: NOT_AN_EMAIL })
   .trim()
@@ -37,7 +37,7 @@ export const email = z
   .max(254, { error: NOT_AN_EMAIL, abort: true })
   .regex(z.regexes.email, NOT_AN_EMAIL);
 
-const NOT_A_CODE = `Enter the ${LIMITS.codeLength} digits from the e-mail.`;
+const NOT_A_CODE = `Enter the ${LIMITS.codeLength} digits from the email.`;
 export const code = z
   .string({ error: NOT_A_CODE })
   .overwrite((value) => value.replace(/[\s-]/g, ''))

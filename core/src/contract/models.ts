@@ -10,7 +10,7 @@ export const authorSchema = z
   .meta({ id: 'Author' });
 export type Author = z.infer<typeof authorSchema>;
 
-/** A member as they see themselves. Like every reply, it holds no e-mail address. */
+/** A member as they see themselves. Like every reply, it holds no email address. */
 export const accountSchema = z
   .object({
     id: z.string(),

@@ -4,7 +4,7 @@ import { z } from 'zod';
 const PROBLEMS = {
   invalid: [400, 'That is not valid.'],
   'wrong-code': [400, 'That code is wrong or has expired. Check it, or send a new one.'],
-  'wrong-password': [400, 'That e-mail address and password do not match.'],
+  'wrong-password': [400, 'That email address and password do not match.'],
   'signed-out': [401, 'Your session has ended. Sign in again.'],
   'stale-session': [403, 'Confirm that it is you with a new code first.'],
   'profile-needed': [403, 'Choose a display name before you post.'],
@@ -18,7 +18,7 @@ const PROBLEMS = {
   'too-soon': [429, 'You can post once every 10 seconds.'],
   'too-many': [429, 'Too many tries. Try again later.'],
   'server-error': [500, 'The server had a problem. Try again.'],
-  'mail-failed': [502, 'We could not send the e-mail. Check the address, or try again later.'],
+  'mail-failed': [502, 'We could not send the email. Check the address, or try again later.'],
   unreachable: [503, 'The server cannot be reached. Check your connection.'],
 } as const;
 

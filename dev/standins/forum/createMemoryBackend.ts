@@ -14,10 +14,7 @@ import { memoryModeration } from './memoryModeration.ts';
 import { memoryThreads } from './memoryThreads.ts';
 import { toPost } from './views.ts';
 
-type Handler<Name extends CallName> = (
-  input: Input<Name>,
-  session: MemberSession | undefined,
-) => Output<Name> | Promise<Output<Name>>;
+type Handler = (input: unknown, session: MemberSession | undefined) => unknown;
 
 /**
  * Accounts and the forum in memory, with the server's rules but no limit on signing in. Whoever
@@ -57,7 +54,8 @@ export function createMemoryBackend(clock: { now(): number }, sendCode: SendCode
         const { access } = api[name];
         if (access !== 'anyone' && !session) throw new Refusal('signed-out');
         if (access === 'moderator' && !session?.member.isModerator) throw new Refusal('forbidden');
-        return { ok: true, value: await (handlers[name] as Handler<Name>)(parsed, session) };
+        const value = await (handlers[name] as Handler)(parsed, session);
+        return { ok: true, value: value as Output<Name> };
       } catch (error) {
         if (error instanceof Refusal) return { ok: false, problem: error.problem };
         throw error;

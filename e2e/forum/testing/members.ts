@@ -34,7 +34,7 @@ export async function enterCode(page, server, email, submit = 'Sign in') {
 export async function signUp(page, server, displayName) {
   const email = newEmail();
   await page.goto('/forum');
-  await field(page, 'E-mail address').fill(email);
+  await field(page, 'Email address').fill(email);
   await button(page, 'Send me a code').click();
   await enterCode(page, server, email);
   await field(page, 'Display name').fill(displayName);

@@ -9,7 +9,7 @@ export interface LogSettings {
 const withoutAddresses = (text = ''): string =>
   text.replace(/[\w.%+'-]{1,64}@[\w.-]+/g, '[address]');
 
-/** Logs name the route and the error, but no header, query, row or e-mail address. */
+/** Logs name the route and the error, but no header, query, row or email address. */
 export function logOptions(settings: LogSettings): FastifyServerOptions['logger'] {
   return {
     ...settings,

@@ -14,17 +14,17 @@ import type { Glyph } from '#ui/Icon.tsx';
 export const BOARD_DETAILS: Record<Board, { name: string; about: string; icon: Glyph }> = {
   questions: {
     name: 'Questions',
-    about: 'Training, the airplane and the checkride',
+    about: 'Training and the checkride',
     icon: MessageCircleQuestionMark,
   },
-  networking: { name: 'Networking', about: 'Find instructors and study partners', icon: Users },
-  jobs: { name: 'Jobs', about: 'Aviation work, offered and wanted', icon: Briefcase },
+  networking: { name: 'Networking', about: 'Instructors and study partners', icon: Users },
+  jobs: { name: 'Jobs', about: 'Work offered and wanted', icon: Briefcase },
 };
 
 export const CERTIFICATE_NAMES: Record<MemberCertificate, string> = {
   student: 'Student',
-  sport: 'Sport',
-  private: 'Private',
+  sport: 'Sport pilot',
+  private: 'Private pilot',
   cfi: 'CFI',
   other: 'Other',
 };

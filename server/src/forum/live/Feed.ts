@@ -4,6 +4,8 @@ import type { Database } from '../../db/Database.ts';
 import { CATCH_UP_LIMIT, readEventsAfter, type ForumEvent } from './eventLog.ts';
 import type { Subscriber } from './Subscriber.ts';
 
+const KEPT_CATCH_UPS = 8;
+
 const BLOCKED = sql<string[]>`array(
   select "blockedId" from "block" where "memberId" = "session"."userId"
 )`;
@@ -12,6 +14,7 @@ const BLOCKED = sql<string[]>`array(
 export class Feed {
   readonly #db: Database;
   readonly #subscribers = new Set<Subscriber>();
+  readonly #catchUps = new Map<number, ForumEvent[]>();
   #seq: number;
   #running: Promise<unknown> = Promise.resolve();
   #queued: Promise<void> | undefined;
@@ -43,7 +46,7 @@ export class Feed {
     subscriber.seq = resumed ? after : this.#seq;
 
     while (subscriber.isOpen && subscriber.seq < this.#seq) {
-      const missed = await readEventsAfter(this.#db, subscriber.seq);
+      const missed = await this.#readMissed(subscriber.seq);
       if (missed.length === 0) break;
       for (const event of missed) {
         await this.#recheckFor(event, [subscriber]);
@@ -79,6 +82,18 @@ export class Feed {
     }
   }
 
+  /**
+   * A dead instance's sockets have all missed the same events, so one read serves many. It is kept
+   * only until the next event, which may erase something in it.
+   */
+  async #readMissed(after: number): Promise<ForumEvent[]> {
+    const asOf = this.#seq;
+    const missed = this.#catchUps.get(after) ?? (await readEventsAfter(this.#db, after));
+    if (asOf === this.#seq && this.#catchUps.size < KEPT_CATCH_UPS)
+      this.#catchUps.set(after, missed);
+    return missed;
+  }
+
   async #readToEnd(): Promise<void> {
     let events: ForumEvent[];
     do {
@@ -87,6 +102,7 @@ export class Feed {
         await this.#recheckFor(event, this.#subscribers);
         for (const subscriber of this.#subscribers) subscriber.deliver(event);
         this.#seq = event.seq;
+        this.#catchUps.clear();
       }
     } while (events.length > 0);
   }

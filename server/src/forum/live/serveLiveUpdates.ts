@@ -13,6 +13,7 @@ import { listen } from '../../db/listen.ts';
 import { repeat } from '../../repeat.ts';
 import type { Services } from '../../Services.ts';
 import { readBlocked } from '../postRows.ts';
+import { createTurnstile } from './createTurnstile.ts';
 import { EVENT_CHANNEL, readLastSeq } from './eventLog.ts';
 import { Feed } from './Feed.ts';
 import { Subscriber } from './Subscriber.ts';
@@ -20,6 +21,9 @@ import { Subscriber } from './Subscriber.ts';
 const SUBSCRIBE_WITHIN_MS = 10_000;
 const POLL_MS = 2000;
 const RECHECK_MS = 5000;
+
+// When an instance dies, thousands of sockets arrive at once. Posts need the rest of the pool.
+const SUBSCRIBING_AT_ONCE = 5;
 
 // Close codes, from RFC 6455.
 const POLICY_VIOLATION = 1008;
@@ -41,6 +45,7 @@ export async function serveLiveUpdates(
   server.addHook('onClose', listen(databaseUrl, EVENT_CHANNEL, advance));
 
   async function subscribe(socket: WebSocket, { token, after }: SubscribeFrame): Promise<void> {
+    if (socket.readyState !== socket.OPEN) return;
     try {
       const caller = await authenticate(auth, `Bearer ${token}`);
       const blocked = await readBlocked(db, caller.memberId);
@@ -52,6 +57,7 @@ export async function serveLiveUpdates(
     }
   }
 
+  const inTurn = createTurnstile(SUBSCRIBING_AT_ONCE);
   await server.register(websocket, { options: SOCKET_OPTIONS });
   server.get(LIVE.path, { websocket: true }, (socket) => {
     const silence = setTimeout(() => socket.close(POLICY_VIOLATION), SUBSCRIBE_WITHIN_MS);
@@ -59,7 +65,7 @@ export async function serveLiveUpdates(
     socket.once('message', (data: Buffer) => {
       clearTimeout(silence);
       const frame = parseFrame(subscribeFrameSchema, data.toString());
-      if (frame) void subscribe(socket, frame);
+      if (frame) void inTurn(() => subscribe(socket, frame));
       else socket.close(POLICY_VIOLATION);
     });
   });

@@ -84,7 +84,7 @@ function DeleteAccount(): ReactNode {
       <ListGroup>
         <ListRow
           title="Erased"
-          detail="Your e-mail address, password and profile, and every message, thread title and draft that you wrote."
+          detail="Your email address, password and profile, and every message, thread title and draft that you wrote."
         />
         <ListRow
           title="Kept"

@@ -52,8 +52,8 @@ function SetPassword(): ReactNode {
       intro={
         <Text tone="muted">
           {account.hasPassword
-            ? 'We will e-mail you a code to confirm the change, and sign out your other devices.'
-            : 'With a password you need not wait for an e-mail. Codes will still work.'}
+            ? 'We will email you a code to confirm the change, and sign out your other devices.'
+            : 'With a password you need not wait for an email. Codes will still work.'}
         </Text>
       }
       schema={api.setPassword.input}

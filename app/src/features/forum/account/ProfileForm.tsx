@@ -12,7 +12,7 @@ const { min, max } = LIMITS.displayName;
 const DISPLAY_NAME: FieldSpec = {
   input: {
     label: 'Display name',
-    hint: `${min} to ${max} characters. Nobody sees your e-mail address.`,
+    hint: `${min} to ${max} characters. Nobody sees your email address.`,
     autoCapitalize: 'words',
     autoComplete: 'nickname',
     autoCorrect: false,

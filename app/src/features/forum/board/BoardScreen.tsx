@@ -25,7 +25,7 @@ function Threads({ board }: { board: Board }): ReactNode {
   const navigation = useAppNavigation();
   const pages = useBoardPages(board);
   const { posts } = useLive();
-  const { name, about, icon } = BOARD_DETAILS[board];
+  const { name, icon } = BOARD_DETAILS[board];
   useLayoutEffect(() => navigation.setOptions({ title: name }), [name, navigation]);
 
   return (
@@ -49,7 +49,7 @@ function Threads({ board }: { board: Board }): ReactNode {
             <EmptyState
               icon={icon}
               title="No threads yet"
-              message={`${about}. Start the first one.`}
+              message={`Be the first to post in ${name}.`}
             />
           }
         />

@@ -68,7 +68,7 @@ export function useComposer({ target, schema, post, onPosted }: Options): Compos
 
   async function refused(refusal: Problem): Promise<void> {
     if (refusal.retryAfterMs) setNextPostAt(clock.now() + refusal.retryAfterMs);
-    setProblem(refusal);
+    else setProblem(refusal);
     if (!isTemporary(refusal)) await change({ ...draft, isUnconfirmed: false });
   }
 
@@ -95,7 +95,10 @@ export function useComposer({ target, schema, post, onPosted }: Options): Compos
       value: draft[name],
       readOnly: send.pending,
       error: errorIn(name),
-      hint: describeLength(draft[name], LIMITS[name].max),
+      hint:
+        name === 'text' && draft.text && secondsLeft > 0
+          ? `You can post again in ${secondsLeft} s.`
+          : describeLength(draft[name], LIMITS[name].max),
       onChangeText(value) {
         setProblem(undefined);
         const next = { ...draft, [name]: value };

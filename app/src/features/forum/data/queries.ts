@@ -1,4 +1,5 @@
 import type { Board, Input, Output } from '@checkride/core/contract';
+import { MINUTE } from '@checkride/core/time';
 import {
   useInfiniteQuery,
   useQuery,
@@ -27,6 +28,7 @@ export function useForumRead<Name extends PlainRead>(name: Name): UseQueryResult
     queryFn: () => unwrap<Output<PlainRead>>(forum[name]({})) as Promise<Output<Name>>,
     // No live event covers these.
     staleTime: 0,
+    refetchInterval: name === 'listReported' && MINUTE,
   });
 }
 

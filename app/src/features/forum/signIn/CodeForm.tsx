@@ -40,7 +40,7 @@ export function CodeForm({ sent, onSubmit, onBack, ...props }: Props): ReactNode
       intro={
         <Intro
           icon={Mail}
-          title="Check your e-mail"
+          title="Check your email"
           message={`Enter the code from our message to ${sent.email}.`}
         />
       }

@@ -95,7 +95,7 @@ export function SignIn({ expired }: { expired?: string }): ReactNode {
             <Intro
               icon={KeyRound}
               title="Reset your password"
-              message="Choose a new one, then confirm it with a code that we e-mail to you."
+              message="Choose a new one, then confirm it with a code that we email to you."
             />
           }
           schema={api.signInWithPassword.input}

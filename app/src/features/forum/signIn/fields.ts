@@ -5,7 +5,7 @@ import type { FieldSpec } from '../parts/FormField.tsx';
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, returnKeyType: 'go' } as const;
 
 export const EMAIL: FieldSpec = {
-  input: { ...AS_TYPED, label: 'E-mail address', inputMode: 'email', autoComplete: 'email' },
+  input: { ...AS_TYPED, label: 'Email address', inputMode: 'email', autoComplete: 'email' },
 };
 
 export const CODE: FieldSpec = {

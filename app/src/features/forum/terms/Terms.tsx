@@ -17,12 +17,12 @@ const TERMS = [
   },
   {
     title: 'Report and block',
-    detail: `Both are in each message's menu. ${LIMITS.reportsToHide} reports hide a message. Moderators may remove it and ban its author.`,
+    detail: `Both are in each message's menu. A message is hidden after ${LIMITS.reportsToHide} reports, and moderators may remove it and ban its author.`,
   },
   {
     title: 'Your data',
     detail:
-      'Members see your posts, display name and certificate, never your e-mail address. Deleting your account erases them all.',
+      'Members see your posts, display name and certificate, never your email address. Deleting your account erases them all.',
   },
 ];
 

@@ -61,6 +61,7 @@ function OpenThread({ threadId, at }: Params): ReactNode {
         threadId={threadId}
         onPosted={({ message }) => {
           if (pages.hasNextPage) setFrom(undefined);
+          if (pages.isError) void pages.refetch();
           setPostedId(message.id);
         }}
       />
