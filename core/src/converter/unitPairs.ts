@@ -1,6 +1,6 @@
 import { HPA_PER_INHG, METERS_PER_FOOT, METERS_PER_NM } from '../units/index.ts';
 
-export interface Unit {
+interface Unit {
   name: string;
   symbol: string;
 }

@@ -12,7 +12,7 @@ export interface Leg<Stop extends Position> extends Course {
   fromOriginNm: NauticalMiles;
 }
 
-export interface MeasuredRoute<Stop extends Position> {
+interface MeasuredRoute<Stop extends Position> {
   legs: Leg<Stop>[];
   totalNm: NauticalMiles;
 }

@@ -12,7 +12,7 @@ import {
 } from './recording.ts';
 import { watchTracks } from './tracks.ts';
 
-export interface RecorderState {
+interface RecorderState {
   recording: Recording | null;
   /** Anything but `granted` means that access was lost during the recording. */
   access: LocationAccess;
