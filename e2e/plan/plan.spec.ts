@@ -76,7 +76,7 @@ test('the plan says how many minutes would do, and follows the calendar', async 
   const box = await todayCard(page).boundingBox();
 
   await openOn(page, '2030-01-13');
-  await expect(todayCard(page)).toContainText(/won’t cover everything\. \d+ would/);
+  await expect(todayCard(page)).toContainText(/you need \d+ minutes a day/);
   expect(await todayCard(page).boundingBox()).toEqual(box);
   await button(page, 'Start today’s study').click();
   await expect(page.getByText(`${minutes} min left`), 'missed days leave no backlog').toBeVisible();

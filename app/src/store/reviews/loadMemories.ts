@@ -1,13 +1,13 @@
 import { replay, type Memory, type Review } from '@checkride/core/plan';
-import { batchArray, getChangedDocumentsSince } from 'rxdb/plugins/core';
+import { batchArray } from 'rxdb/plugins/core';
 
 import { countRecords, readRecords } from '../readRecords.ts';
 import { createQueue, type Enqueue } from '../sqlite/createQueue.ts';
 import type { Store } from '../Store.ts';
 import { readDigest, writeDigest, type Digest } from './digest.ts';
+import { readChanges } from './readChanges.ts';
 
-// Work is done in steps this small so that taps and other queries get their turn in between.
-const REVIEWS_PER_STEP = 500;
+/** Few enough that taps and other queries get their turn in between. */
 const ITEMS_PER_STEP = 20;
 /** Fewer changed items than this are quicker to replay again than the digest is to save. */
 const SAVE_AFTER_ITEMS = 50;
@@ -68,22 +68,15 @@ async function catchUp(store: Store, digest: Digest): Promise<number> {
     if (staleAt !== null && staleAt <= startedAt) changed.add(id);
   }
 
-  let { checkpoint } = digest;
-  for (let more = true; more;) {
-    const page = await getChangedDocumentsSince(
-      store.reviews.storageInstance,
-      REVIEWS_PER_STEP,
-      checkpoint,
-    );
-    for (const { itemId } of page.documents) changed.add(itemId);
-    checkpoint = page.checkpoint;
-    more = page.documents.length === REVIEWS_PER_STEP;
-  }
+  const checkpoint = await readChanges(
+    store.reviews,
+    ({ itemId }) => changed.add(itemId),
+    digest.checkpoint,
+  );
 
   for (const ids of batchArray([...changed], ITEMS_PER_STEP)) await replayItems(store, digest, ids);
   // Writes are ordered by the clock, so a checkpoint in the future would hide those to come.
-  digest.checkpoint =
-    checkpoint && checkpoint.lwt > startedAt ? { id: '', lwt: startedAt } : checkpoint;
+  digest.checkpoint = checkpoint.lwt > startedAt ? { id: '', lwt: startedAt } : checkpoint;
   return changed.size;
 }
 

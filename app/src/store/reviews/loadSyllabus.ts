@@ -1,13 +1,15 @@
 import type { Certificate } from '@checkride/core/content';
 import type { Syllabus } from '@checkride/core/plan';
+import { take } from 'rxjs';
 
 import { loadBuiltInDecks } from '#catalog/builtInDecks.ts';
 import { procedures } from '#catalog/procedures.ts';
 
-import { readRecords } from '../readRecords.ts';
 import type { Store } from '../Store.ts';
+import { readChanges } from './readChanges.ts';
 
-const CARDS_PER_STEP = 1000;
+/** Reading thousands of cards takes a moment, so their ids are kept until one of them changes. */
+const keptIds = new WeakMap<Store, Promise<string[]>>();
 
 export async function loadBuiltInSyllabus(certificate: Certificate | null): Promise<Syllabus> {
   const decks = await loadBuiltInDecks(certificate);
@@ -25,16 +27,22 @@ export async function loadSyllabus(
   return { ...builtIn, ownCardIds };
 }
 
+function loadOwnCardIds(store: Store): Promise<string[]> {
+  const kept = keptIds.get(store);
+  if (kept) return kept;
+  const ids = readOwnCardIds(store);
+  const forget = (): boolean => keptIds.delete(store);
+  keptIds.set(store, ids);
+  ids.catch(forget);
+  store.cards.storageInstance.changeStream().pipe(take(1)).subscribe(forget);
+  return ids;
+}
+
 /** Oldest first. */
-async function loadOwnCardIds(store: Store): Promise<string[]> {
-  const cards: { id: string; createdAt: number }[] = [];
-  for (let more = true; more;) {
-    const selector = { id: { $gt: cards.at(-1)?.id ?? '' } };
-    const page = await readRecords(
-      store.cards.find({ selector, sort: [{ id: 'asc' }], limit: CARDS_PER_STEP }),
-    );
-    for (const { id, createdAt } of page) cards.push({ id, createdAt });
-    more = page.length === CARDS_PER_STEP;
-  }
-  return cards.sort((a, b) => a.createdAt - b.createdAt).map(({ id }) => id);
+async function readOwnCardIds(store: Store): Promise<string[]> {
+  const created = new Map<string, number>();
+  await readChanges(store.cards, ({ id, createdAt, _deleted }) => {
+    if (!_deleted) created.set(id, createdAt);
+  });
+  return [...created].sort((a, b) => a[1] - b[1]).map(([id]) => id);
 }

@@ -59,6 +59,7 @@ test('own cards are planned, counted, and passed over once deleted', async () =>
   const unseen = run.unseen.filter(({ id }) => ownCardIds.includes(id));
   await store.cards.bulkRemove([unseen[0].id]);
   expect((await loadTurn(store, { ...run, unseen, item: unseen[0] })).card.id).toBe(unseen[1].id);
+  expect((await loadSyllabus(store, null)).ownCardIds).toHaveLength(1199);
 });
 
 test.each(['sport', 'private', null])(

@@ -6,6 +6,9 @@ import { browserFontScale } from '../theme/useFontScale.ts';
 import { useTheme } from '../theme/useTheme.ts';
 import type { DateInputProps } from './DateInputProps.ts';
 
+/** A date cannot wrap, and beyond this its year is cut off on a narrow phone. */
+const MAX_FONT_SCALE = 1.6;
+
 interface Props extends DateInputProps {
   /** A browser reports a half-typed or impossible date as empty, so this tells the two apart. */
   onLeave: (unfinished: boolean) => void;
@@ -45,7 +48,7 @@ export function BrowserDateInput({
           color: value ? colors.text : colors.muted,
           colorScheme: name === 'light' ? 'light' : 'dark',
           fontFamily: fonts.regular,
-          fontSize: typeScale.body.fontSize * browserFontScale,
+          fontSize: typeScale.body.fontSize * Math.min(browserFontScale, MAX_FONT_SCALE),
         }}
       />
       {trailing}

@@ -1,10 +1,4 @@
-import {
-  MAX_MINUTES,
-  minutesNeeded,
-  secondsBeforeExam,
-  timeLeft,
-  type StudyGoal,
-} from '@checkride/core/goal';
+import { MAX_MINUTES, minutesNeeded, type StudyGoal, type Workload } from '@checkride/core/goal';
 import type { ReactNode } from 'react';
 
 import { loadWorkload } from '#store/reviews/loadWorkload.ts';
@@ -20,53 +14,41 @@ interface Props {
 }
 
 /** Whether the minutes a day are enough to see everything by the date, and if not, how many are. */
-export function Coverage({ goal, now, onUseMinutes }: Props): ReactNode {
-  const loading = useLiveQuery(loadWorkload, goal.certificate);
-  return (
-    <Loaded value={loading}>
-      {(workload) => {
-        if (workload.unseenItems === 0) {
-          return (
-            <Banner
-              tone="success"
-              title="You have seen everything"
-              message="All of your time goes to review."
-            />
-          );
-        }
-        const unseen = `what you have not seen (${workload.unseenItems.toLocaleString('en-US')} to go)`;
-        const needed = minutesNeeded(goal, workload, now);
-        if (needed === null) {
-          const available = secondsBeforeExam(timeLeft(goal, workload.secondsStudiedToday, now));
-          return available >= 2 * workload.unseenSeconds ? (
-            <Banner
-              tone="success"
-              title="Enough time"
-              message={`You will get through ${unseen}, with time for review.`}
-            />
-          ) : (
-            <Banner
-              title="Just enough time"
-              message={`You will get through ${unseen}. More minutes would leave more for review.`}
-            />
-          );
-        }
-        return (
-          <Banner
-            tone="caution"
-            title="Not enough time"
-            message={`It takes ${needed.toLocaleString('en-US')} minutes a day to get through ${unseen}. Memory items and limitations come first.`}
-          >
-            {needed <= MAX_MINUTES && (
-              <Button
-                label={`Use ${needed} minutes`}
-                variant="outlined"
-                onPress={() => onUseMinutes(needed)}
-              />
-            )}
-          </Banner>
-        );
-      }}
-    </Loaded>
-  );
+export function Coverage(props: Props): ReactNode {
+  const workload = useLiveQuery(loadWorkload, props.goal.certificate);
+  return <Loaded value={workload}>{(data) => <Verdict {...props} workload={data} />}</Loaded>;
+}
+
+function Verdict({ goal, now, onUseMinutes, workload }: Props & { workload: Workload }): ReactNode {
+  const { unseenItems, unseenSeconds } = workload;
+  const unseen = `what you have not seen (${unseenItems.toLocaleString('en-US')} to go)`;
+  const forOneLook = minutesNeeded(goal, workload, now);
+  const forThreeLooks = minutesNeeded(goal, { ...workload, unseenSeconds: 3 * unseenSeconds }, now);
+
+  if (forOneLook !== null) {
+    return (
+      <Banner
+        tone="caution"
+        title="Not enough time"
+        message={`It takes ${forOneLook} minutes a day to get through ${unseen}. Memory items and limitations come first.`}
+      >
+        {forOneLook <= MAX_MINUTES && (
+          <Button
+            label={`Use ${forOneLook} minutes`}
+            variant="outlined"
+            onPress={() => onUseMinutes(forOneLook)}
+          />
+        )}
+      </Banner>
+    );
+  }
+  if (forThreeLooks !== null) {
+    const message = `You will get through ${unseen}. Going over it twice more would take ${forThreeLooks} minutes a day.`;
+    return <Banner title="Just enough time" message={message} />;
+  }
+  const message =
+    unseenItems > 0
+      ? `You will get through ${unseen}, with time for review.`
+      : 'You have seen everything, so all of it goes to review.';
+  return <Banner tone="success" title="Enough time" message={message} />;
 }

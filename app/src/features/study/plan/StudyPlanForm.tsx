@@ -60,9 +60,7 @@ export function StudyPlanForm({ saved }: { saved: StudyPlan }): ReactNode {
 
   return (
     <Screen footer={<Button label="Save" busy={save.pending} onPress={save.run} />}>
-      <Text tone="muted">
-        All of this is optional. With a date, each day’s cards are chosen for that day.
-      </Text>
+      <Text tone="muted">All of this is optional.</Text>
       <form.Field name="certificate">
         {({ state, handleChange }) => (
           <Stack gap="xs">

@@ -8,6 +8,8 @@ import { recordReviews } from '#store/reviews/recordReviews.ts';
 import { loadStudyPlan, saveStudyPlan } from '#store/reviews/studyPlan.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
+import { press } from '../testing/press.ts';
+
 const mockScheduled = [];
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
@@ -27,10 +29,9 @@ const PLAN = {
   reminderTime: '20:30',
 };
 const titles = () => mockScheduled.map(({ content }) => content.title);
-const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 async function pick(label, mode, date) {
-  await press('button', label);
+  await press(label);
   await fireEvent(screen.getByTestId(`${mode}-picker`), 'valueChange', {}, date);
 }
 
@@ -39,13 +40,13 @@ beforeEach(() => void mockScheduled.splice(0));
 test('a saved plan schedules a reminder for each day before the checkride', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
   const { store } = await renderApp('/study/plan', { ports });
-  await press('radio', 'Sport');
+  await press('Sport', 'radio');
   await pick('Checkride date', 'date', new Date(2027, 0, 9));
   await userEvent.type(screen.getByLabelText('Minutes a day'), '5');
   await screen.findByText('Not enough time');
-  await press('checkbox', /Daily reminder/);
+  await press(/Daily reminder/, 'checkbox');
   await pick('Reminder time', 'time', new Date(2020, 0, 15, 20, 30));
-  await press('button', 'Save');
+  await press('Save');
 
   expect(await screen.findByText('Checkride in 2 days')).toBeOnTheScreen();
   expect(await loadStudyPlan(store)).toEqual(PLAN);
@@ -67,8 +68,8 @@ test('a saved plan schedules a reminder for each day before the checkride', asyn
 test('a refused permission leaves the reminder off, and leads to Settings', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
   const app = await renderApp('/study/plan', { ports });
-  await press('checkbox', /Daily reminder/);
-  await press('button', 'Open settings');
+  await press(/Daily reminder/, 'checkbox');
+  await press('Open settings');
 
   expect(screen.getByRole('checkbox', { name: /Daily reminder/ })).not.toBeChecked();
   expect(app.ports.system.openSettings).toHaveBeenCalled();
@@ -82,10 +83,10 @@ test('finishing the day’s run drops its reminder, and shows in Readiness', asy
       await recordReviews(store, Array(14).fill({ itemId: 'gone', kind: 'recall', correct: true }));
     },
   });
-  await press('button', /^Continue/);
+  await press(/^Continue/);
   await userEvent.press(await screen.findByTestId('flashcard'));
-  await press('button', 'Known');
-  await press('button', 'See readiness');
+  await press('Known');
+  await press('See readiness');
 
   expect(await screen.findByText('Expected recall on Jan 9, 2027')).toBeOnTheScreen();
   expect(screen.getByText('Weakest cards')).toBeOnTheScreen();

@@ -13,7 +13,6 @@ import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
 import { SourceNote } from '#ui/SourceNote.tsx';
-import { Text } from '#ui/Text.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { OverallRecall } from './OverallRecall.tsx';
@@ -96,8 +95,8 @@ function Report({ report }: { report: ReadinessReport }): ReactNode {
               <ListRow
                 key={card.id}
                 title={card.question}
-                lines={2}
-                trailing={<Text mono>{percent(recall)}</Text>}
+                lines={3}
+                detail={`${percent(recall)} expected recall`}
                 onPress={() => practiceWeakest(index)}
               />
             ))}

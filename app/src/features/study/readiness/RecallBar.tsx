@@ -42,12 +42,12 @@ export function RecallLegend(): ReactNode {
   );
 }
 
-// Solid, hollow and thin, so that the parts differ in shape as well as in colour.
+// Solid, outlined and faint, so that the parts differ in more than colour.
 const useStyles = makeStyles((colors) => ({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 10 },
   part: { height: 10, borderRadius: 3 },
   recalled: { backgroundColor: colors.action },
   forgotten: { borderWidth: 1.5, borderColor: colors.caution },
-  unseen: { height: 2, backgroundColor: colors.outline },
+  unseen: { backgroundColor: colors.hairline },
   swatch: { width: space.md },
 }));

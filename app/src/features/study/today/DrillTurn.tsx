@@ -1,16 +1,15 @@
 import type { Procedure } from '@checkride/core/drills';
 import Siren from 'lucide-react-native/icons/siren';
-import { lazy, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { useLoadable } from '#ports/useLoadable.ts';
 import { Button } from '#ui/Button.tsx';
 import { EmptyState } from '#ui/EmptyState.tsx';
+import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
-// The panel and its animation library load only if a run gets as far as flying.
-const EmergencyDrill = lazy(async () => ({
-  default: (await import('../drills/EmergencyDrill.tsx')).EmergencyDrill,
-}));
+const loadDrill = () => import('../drills/EmergencyDrill.tsx');
 
 interface Props {
   progress: ReactNode;
@@ -23,14 +22,20 @@ interface Props {
 export function DrillTurn({ progress, procedure, onDone, onSkip }: Props): ReactNode {
   const navigation = useAppNavigation();
   const [flying, setFlying] = useState(false);
+  // The panel and its animation library are heavy, so a run of cards alone never loads them.
+  const drill = useLoadable(loadDrill);
 
   return flying ? (
     <Screen layout="bleed">
-      <EmergencyDrill
-        procedure={procedure}
-        scope="memory"
-        onDone={({ passed }) => onDone(passed)}
-      />
+      <Loaded value={drill}>
+        {({ EmergencyDrill }) => (
+          <EmergencyDrill
+            procedure={procedure}
+            scope="memory"
+            onDone={({ passed }) => onDone(passed)}
+          />
+        )}
+      </Loaded>
     </Screen>
   ) : (
     <Screen layout="fill">

@@ -22,12 +22,11 @@ export function describeToday(
     return muted('Your date has passed. Keep sharp, or set a new one in Plan.');
   }
   if (minutesNeeded !== null) {
-    const remedy =
-      minutesNeeded > MAX_MINUTES ? 'Vital items come first.' : `${minutesNeeded} would.`;
-    return {
-      text: `${secondsPerDay / 60} minutes a day won’t cover everything. ${remedy}`,
-      tone: 'caution',
-    };
+    const text =
+      minutesNeeded > MAX_MINUTES
+        ? `To see everything in time would take ${Math.round(minutesNeeded / 60)} hours a day.`
+        : `To see everything in time, you need ${minutesNeeded} minutes a day.`;
+    return { text, tone: 'caution' };
   }
   if (secondsToday === 0) {
     return {
