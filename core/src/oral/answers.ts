@@ -4,7 +4,7 @@ import { figure } from '../worksheet/index.ts';
 import { followUpTo } from './followUpTo.ts';
 import type { Answer, Expected, Oral, RecallQuestion, Scale } from './Oral.ts';
 
-/** Passing on a question counts as a miss. */
+/** Giving up on a question counts as a miss. */
 export const UNANSWERED: Answer = { correct: false, note: 'Not answered' };
 
 /** An answer said aloud is right only when every key point was ticked. */
@@ -29,10 +29,10 @@ export function readReply(
 /** `reply` is the figure that was typed, or the index of the choice. */
 export function gradeComputed(expected: Expected, reply: number): Answer {
   return expected.kind === 'choice'
-    ? { correct: reply === expected.right, note: `Answered: ${expected.choices[reply]}` }
+    ? { correct: reply === expected.right, note: `Answer given: ${expected.choices[reply]}` }
     : {
         correct: reply >= expected.min && reply <= expected.max,
-        note: `Answered: ${figure(reply)} ${expected.scale.unit}`,
+        note: `Answer given: ${figure(reply)} ${expected.scale.unit}`,
       };
 }
 

@@ -117,7 +117,7 @@ describe('the debrief', () => {
     expect(asked - right).toBe(1);
     expect(tasks.reduce((sum, task) => sum + task.asked, 0)).toBe(oral.questions.length);
     expect(tasks.filter(({ misses }) => misses.length > 0)).toMatchObject([
-      { code: 'I.D', reread: expect.arrayContaining(['14 CFR 91.151(a)']) },
+      { code: 'I.D', reread: expect.arrayContaining(['14 CFR 91.151(a) (late 2026)']) },
     ]);
   });
 

@@ -3,7 +3,7 @@ import { html, type Html } from './html.ts';
 const BASE_CSS = `
 @page { margin: 0.45in }
 * { box-sizing: border-box; margin: 0; padding: 0 }
-body { font: 10pt/1.3 system-ui, Helvetica, Arial, sans-serif; color: #111; overflow-wrap: anywhere }
+body { font: 10pt/1.3 Helvetica, Arial, sans-serif; color: #111; overflow-wrap: break-word }
 h1 { font-size: 1.8em }
 h2 { font-size: 1.25em; border-bottom: 1pt solid; margin: 0.7em 0 0.3em; break-after: avoid }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }

@@ -1,6 +1,6 @@
 import { html, printablePage, type Html } from '../print/index.ts';
 import { formatDate } from '../time/index.ts';
-import { figure, type Finding, type Line, type Table, type Worksheet } from '../worksheet/index.ts';
+import type { Finding, Stage, Table, Worksheet } from '../worksheet/index.ts';
 import { envelopeChart } from './loading/envelopeChart.ts';
 import {
   TRANSCRIPTION_NOTICE,
@@ -11,14 +11,16 @@ import {
 } from './workTrip.ts';
 
 const CSS = `
-body { font-size: 7pt; line-height: 1.25 }
+body { font-size: 7pt; line-height: 1.2 }
 .columns { display: flex; gap: 1.6em }
 .columns > * { flex: 1; min-width: 0 }
-.verdict { font-size: 1.15em; font-weight: 700; margin: 0.15em 0 }
+h2 { display: flex; justify-content: space-between; gap: 1em }
 .bad, .caution, .total { font-weight: 700 }
-table, .working { margin: 0.3em 0 }
+table, .working { margin: 0.25em 0 }
+svg { display: block; height: 1.5in; margin: auto }
+th, td { padding-top: 0 }
 th + th, td + td { text-align: right }
-footer { margin-top: 0.7em; border-top: 1pt solid; padding-top: 0.3em }`;
+footer { font-size: 6pt; margin-top: 0.7em; border-top: 1pt solid; padding-top: 0.3em }`;
 
 const INK = {
   fontFamily: 'sans-serif',
@@ -28,20 +30,19 @@ const INK = {
   outside: '#111',
 };
 const MARKS = { good: '✓', caution: '!', bad: '✗' };
-/** The working for more legs than this would run onto a second sheet. */
+/** With more legs than this, only the first one's working fits on the sheet. */
 const MOST_LEGS_WORKED = 3;
 
-const finding = ({ standing, text }: Finding) =>
-  html`<p class="${standing}">${MARKS[standing]} ${text}</p>`;
-const inline = (lines: Line[]) =>
-  html`<p>${lines.map(({ label, text }) => html`${label}: <b>${text}</b>. `)}</p>`;
-const working = (lines: Line[]) =>
-  html`<div class="working">
-    ${lines.map(({ label, text }) => html`<p><span class="muted">${label}:</span> ${text}</p>`)}
-  </div>`;
-const summary = ({ given, verdict, figures }: Worksheet) =>
-  html`<div class="verdict">${finding(verdict)}</div>
-    ${inline([...given, ...figures])}`;
+const marked = ({ standing, text }: Finding) => `${MARKS[standing]} ${text}`;
+const finding = (found: Finding) => html`<p class="${found.standing}">${marked(found)}</p>`;
+const working = (stages: Stage[]) =>
+  stages.map(
+    ({ title, lines }) =>
+      html`<p class="working">
+        <i>${title}.</i>
+        ${lines.map(({ label, text }) => html`<span class="muted">${label}:</span> ${text}. `)}
+      </p>`,
+  );
 
 function table(content: Table | undefined) {
   if (!content) return null;
@@ -59,10 +60,14 @@ function table(content: Table | undefined) {
   </table>`;
 }
 
-function section(title: string, content: Html | undefined) {
+function section(title: string, sheet: Worksheet | undefined, detail: Html | undefined) {
+  const facts =
+    sheet &&
+    [...sheet.given, ...sheet.figures].map(({ label, text }) => html`${label}: <b>${text}</b>. `);
   return html`<section>
-    <h2>${title}</h2>
-    ${content ?? html`<p>Not worked out yet.</p>`}
+    <h2><span>${title}</span> <span>${sheet && marked(sheet.verdict)}</span></h2>
+    <p>${facts ?? 'Not worked out yet.'}</p>
+    ${detail}
   </section>`;
 }
 
@@ -71,33 +76,25 @@ function loadingSection(trip: Trip) {
   if (!value) return undefined;
 
   const { sheet, load } = value;
-  const loggedGal = workNavLog(trip).value?.burnGal ?? load.burnGal;
-  const mismatch =
-    loggedGal !== load.burnGal &&
-    finding({
-      standing: 'caution',
-      text: `The navigation log burns ${figure(loggedGal)} gal, not ${figure(load.burnGal)}`,
-    });
-  return html`${summary(sheet)}
-    <div class="columns">
+  return html` <div class="columns">
       <div>${table(sheet.table)}</div>
-      <div>${sheet.findings.map(finding)}${mismatch}</div>
-      <div>${working(sheet.working)}</div>
       <div>${envelopeChart(trip.aircraft, load, INK)}</div>
-    </div>`;
+      <div>${sheet.findings.map(finding)}</div>
+    </div>
+    ${working(sheet.working)}`;
 }
 
 function runwaySection(sheet: Worksheet | undefined) {
-  return sheet && html`${summary(sheet)}${sheet.findings.map(finding)}${working(sheet.working)}`;
+  return sheet && html`${sheet.findings.map(finding)}${working(sheet.working)}`;
 }
 
 function navLogSection(sheet: Worksheet | undefined, legCount: number) {
   if (!sheet) return undefined;
-  const unworked =
-    sheet.table?.rows.slice(MOST_LEGS_WORKED, legCount).map(({ cells }) => cells[0]) ?? [];
-  return html`${summary(sheet)}${table(sheet.table)}${sheet.findings.map(finding)}
-  ${working(sheet.working.filter(({ label }) => !unworked.includes(label)))}
-  ${unworked.length > 0 && html`<p class="muted">The other legs are worked in the same way.</p>`}`;
+  // The stages are the cruise, each leg, and then the fuel.
+  const isCut = legCount > MOST_LEGS_WORKED;
+  const stages = sheet.working.filter((_, index) => !isCut || index <= 1 || index > legCount);
+  return html`${table(sheet.table)}${sheet.findings.map(finding)}${working(stages)}
+  ${isCut && html`<p class="muted">The other legs are worked like the first.</p>`}`;
 }
 
 /** The whole assignment on one sheet, as HTML. A part with a bad field prints no figures. */
@@ -116,11 +113,12 @@ export function tripPage(trip: Trip, now: number): string {
   return printablePage({
     title: `${trip.aircraft.name} trip plan, ${formatDate(now)}`,
     css: CSS,
-    body: html`${section('Weight and balance', loadingSection(trip))}
+    body: html`${section('Weight and balance', loading, loadingSection(trip))}
       <div class="columns">
-        ${section('Takeoff', runwaySection(takeoff))} ${section('Landing', runwaySection(landing))}
+        ${section('Takeoff', takeoff, runwaySection(takeoff))}
+        ${section('Landing', landing, runwaySection(landing))}
       </div>
-      ${section('Navigation log', navLogSection(navLog, trip.legs.length))}
+      ${section('Navigation log', navLog, navLogSection(navLog, trip.legs.length))}
       <footer>
         <p><b>${TRANSCRIPTION_NOTICE}</b></p>
         <p class="muted">${gathered('assumptions').join(' ')}</p>

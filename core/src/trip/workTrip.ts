@@ -1,6 +1,6 @@
-import type { Line, Worksheet } from '../worksheet/index.ts';
+import { figure, type Finding, type Line, type Worksheet } from '../worksheet/index.ts';
 import type { TripAircraft } from './aircraftSchemas.ts';
-import type { RunwayDraft, TripDraft } from './forms/drafts.ts';
+import type { AirplaneDraft, LoadDraft, RunwayDraft, TripDraft } from './forms/drafts.ts';
 import type { FormReading } from './forms/readForm.ts';
 import { readLoading } from './forms/readLoading.ts';
 import { readNavLog, type NavLogForm } from './forms/readNavLog.ts';
@@ -25,57 +25,64 @@ export interface Trip {
 export const TRANSCRIPTION_NOTICE =
   'The standard arms and the performance tables are a third party’s transcription of the handbook. Check them against your airplane’s own before you fly.';
 
-const withGiven = (lines: Line[], sheet: Worksheet) => ({
-  ...sheet,
-  given: [...lines, ...sheet.given],
-});
+const SAMPLE_WEATHER = 'Sample, not real weather';
 
-export function workLoading({
-  aircraft,
-  draft,
-  locale,
-}: Trip): FormReading<TripDraft['airplane'] & TripDraft['load'], { sheet: Worksheet; load: Load }> {
+function airplaneLines({ sample, tailNumber }: AirplaneDraft): Line[] {
+  const text = sample ? 'The handbook’s sample airplane, not a real one' : tailNumber.trim();
+  return text ? [{ label: 'Airplane', text }] : [];
+}
+
+/** The landing weight is wrong if it assumes another flight than the log's. */
+function differencesFromLog(trip: Trip, { burnGal }: Load): Finding[] {
+  const loggedGal = workNavLog(trip).value?.burnGal ?? burnGal;
+  const text = `Trip fuel is ${figure(burnGal)} gal here, but ${figure(loggedGal)} in the navigation log`;
+  return loggedGal === burnGal ? [] : [{ standing: 'caution', text }];
+}
+
+export function workLoading(
+  trip: Trip,
+): FormReading<AirplaneDraft & LoadDraft, { sheet: Worksheet; load: Load }> {
+  const { aircraft, draft, locale } = trip;
   const reading = readLoading(aircraft, draft, locale);
   if (!reading.ok) return reading;
 
-  const { sample, tailNumber } = draft.airplane;
-  const name = sample ? 'The handbook’s sample airplane, not a real one' : tailNumber.trim();
-  const sheet = withGiven(
-    name ? [{ label: 'Airplane', text: name }] : [],
-    loadingWorksheet(aircraft, reading.value),
-  );
-  return { ok: true, value: { sheet, load: reading.value } };
+  const load = reading.value;
+  const sheet = loadingWorksheet(aircraft, load);
+  const given = [...airplaneLines(draft.airplane), ...sheet.given];
+  const findings = [...sheet.findings, ...differencesFromLog(trip, load)];
+  return { ok: true, value: { sheet: { ...sheet, given, findings }, load } };
 }
 
-function originOf({ airportCode, runwayIdent, metar }: RunwayDraft): Line[] {
+function originLines({ airportCode, runwayIdent, metar }: RunwayDraft): Line[] {
+  const origin = metar?.atField ? 'Filled from' : 'Filled from the nearest station';
   return [
     airportCode !== null && {
       label: 'Airport',
       text: runwayIdent ? `${airportCode}, runway ${runwayIdent}` : airportCode,
     },
-    metar !== null && {
-      label: metar.sample ? 'Sample, not real weather' : 'Filled from',
-      text: metar.raw,
-    },
+    metar !== null && { label: metar.sample ? SAMPLE_WEATHER : origin, text: metar.raw },
   ].filter((line) => line !== false);
+}
+
+function onSampleWeather({ standing, text }: Finding): Finding {
+  return {
+    standing: standing === 'good' ? 'caution' : standing,
+    text: `${text}. ${SAMPLE_WEATHER}`,
+  };
 }
 
 export function workRunway(
   { aircraft, draft, locale }: Trip,
   operation: Operation,
 ): FormReading<RunwayDraft, { sheet: Worksheet }> {
-  const reading = readRunway(draft[operation], locale);
+  const form = draft[operation];
+  const reading = readRunway(form, locale);
   if (!reading.ok) return reading;
 
-  const sheet = withGiven(
-    originOf(draft[operation]),
-    runwayWorksheet(aircraft, operation, reading.value),
-  );
-  const label = draft[operation].metar?.sample ? '. Sample, not real weather' : '';
-  return {
-    ok: true,
-    value: { sheet: { ...sheet, verdict: { ...sheet.verdict, text: sheet.verdict.text + label } } },
-  };
+  const sheet = runwayWorksheet(aircraft, operation, reading.value);
+  const given = [...originLines(form), ...sheet.given];
+  const verdict = form.metar?.sample ? onSampleWeather(sheet.verdict) : sheet.verdict;
+  return { ok: true, value: { sheet: { ...sheet, given, verdict } } };
 }
 
 export function workNavLog({

@@ -4,6 +4,12 @@ export interface Line {
   text: string;
 }
 
+/** The working for one part of a result. */
+export interface Stage {
+  title: string;
+  lines: Line[];
+}
+
 export type Standing = 'good' | 'caution' | 'bad';
 
 /** The outcome of one check. */
@@ -26,7 +32,7 @@ export interface Worksheet {
   figures: Line[];
   table?: Table;
   findings: Finding[];
-  working: Line[];
+  working: Stage[];
   assumptions: string[];
   sources: string[];
 }

@@ -6,20 +6,25 @@ import { Row, Stack } from '../Stack.tsx';
 import { Text } from '../Text.tsx';
 import { useFontScale } from '../theme/useFontScale.ts';
 
-const LEAST_WIDTH = { body: 96, question: 120 };
+/** The least width of a figure in points, and the share of a row that it takes at least. */
+const WIDTHS = {
+  body: { points: 88, share: '30%' },
+  question: { points: 118, share: '45%' },
+} as const;
 
 interface Props {
   figures: readonly Line[];
-  variant?: keyof typeof LEAST_WIDTH;
+  variant?: keyof typeof WIDTHS;
 }
 
-/** Labelled numbers side by side, as many to a row as fit. */
+/** Labelled numbers in even columns, which are fewer where the text is large. */
 export function Figures({ figures, variant = 'body' }: Props): ReactNode {
-  const minWidth = LEAST_WIDTH[variant] * useFontScale();
+  const { points, share } = WIDTHS[variant];
+  const size = { width: points * useFontScale(), minWidth: share };
   return (
     <Row wrap gap="md" style={styles.row}>
       {figures.map(({ label, text }) => (
-        <Stack key={label} gap="none" accessible style={[styles.figure, { minWidth }]}>
+        <Stack key={label} gap="none" accessible style={[styles.figure, size]}>
           <Text variant="caption" tone="muted">
             {label}
           </Text>

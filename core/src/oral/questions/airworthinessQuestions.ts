@@ -1,5 +1,6 @@
 import { pick } from '../../random/index.ts';
 import { formatDate } from '../../time/index.ts';
+import { cfr } from '../../worksheet/index.ts';
 import { addMonths, lastValidDay } from '../examDay/calendarMonths.ts';
 import { between } from '../scenario/between.ts';
 import { expectChoice, type Examination, type Posed } from './posing.ts';
@@ -38,7 +39,7 @@ export function askInoperative({ scenario: { inoperative } }: Examination): Pose
             : 'Remove or deactivate it, placard it, record any maintenance, and have a pilot or mechanic find that it is no hazard',
       },
     ],
-    sources: [source, '14 CFR 91.327(d)', '14 CFR 91.213(d)'],
+    sources: [source, cfr('91.327(d), 91.213(d)')],
     topic: `inoperative equipment list placard 91.213 ${name}`,
   };
 }

@@ -1,9 +1,9 @@
 import { pick } from '../../random/index.ts';
-import { figure, round } from '../../worksheet/index.ts';
+import { cfr, figure, round } from '../../worksheet/index.ts';
 import { expectChoice, type Examination, type Posed } from './posing.ts';
 import { vfrMinimums, type Situation } from './vfrMinimums.ts';
 
-const SPORT_VISIBILITY = { sm: 3, source: '14 CFR 61.315(c)(12)' };
+const SPORT_VISIBILITY = { sm: 3, source: cfr('61.315(c)(12)') };
 
 // None lies on a boundary, and each leaves a ceiling of over 1,000 ft in a surface area.
 const PLACES: Pick<Situation, 'airspace' | 'aboveGroundFt'>[] = [
@@ -46,7 +46,7 @@ export function askLegalWeather({ scenario, certificate, random }: Examination):
       ? 'clear of clouds'
       : `${figure(minimums.belowCloudFt)} ft below clouds`;
   return {
-    prompt: `Suppose that the weather closes in on the way home, ${when}, in Class ${airspace} airspace. Are you legal under basic VFR as a ${certificate} pilot?`,
+    prompt: `Suppose you meet this weather ${when} in Class ${airspace}. Is it legal basic VFR for a ${certificate} pilot?`,
     given: [
       {
         label: 'Where',
@@ -67,7 +67,7 @@ export function askLegalWeather({ scenario, certificate, random }: Examination):
       { label: 'Visibility', text: `${visibilitySm} SM is ${tooHazy ? 'too low' : 'enough'}` },
       { label: 'Cloud', text: `${belowCloudFt} ft below is ${tooClose ? 'too close' : 'enough'}` },
     ],
-    sources: ['14 CFR 91.155(a)', ...(isSport ? [SPORT_VISIBILITY.source] : [])],
+    sources: [cfr('91.155(a)'), ...(isSport ? [SPORT_VISIBILITY.source] : [])],
     topic: `VFR weather minimums visibility clouds Class ${airspace} 91.155`,
   };
 }

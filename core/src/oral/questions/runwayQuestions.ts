@@ -91,13 +91,16 @@ export function askTakeoff({ aircraft: { performance }, scenario }: Examination)
   const slackFt = round(distance.totalFt * 0.03);
 
   return {
-    prompt: `Leaving ${airport.name} on runway ${best.ident}, what distance do we need to clear a 50-foot obstacle? Interpolate, and allow for the wind.`,
+    prompt: `Leaving ${airport.name} on runway ${best.ident}, what distance do we need to clear a 50-foot obstacle?`,
     given: [
       {
         label: 'Conditions',
         text: `Pressure altitude ${figure(pressureFt)} ft, ${figure(conditions.tempC)} °C, ${describeHeadwind(best.headwindKt)}`,
       },
-      { label: 'The table’s note', text: `${percent}% shorter for each ${perKt} kt of headwind` },
+      {
+        label: 'Interpolate, then allow for the wind',
+        text: `${percent}% shorter for each ${perKt} kt of headwind`,
+      },
       ...distance.edges.map((text) => ({ label: 'At the table’s edge', text })),
     ],
     table: distance.cells,

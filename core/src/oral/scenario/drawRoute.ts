@@ -5,20 +5,28 @@ import { firstFound } from './firstFound.ts';
 
 /** A cross-country for either certificate, and short enough for a heavy two-seater. */
 const TRIP_NM = { min: 55, max: 120 };
-/** With no terrain data, fields of like height are the best guard against a ridge between them. */
 const MAX_RISE_FT = 1200;
-const MAX_ELEVATION_FT = 5000;
 /** The upper end keeps out the airline hubs, some of which bar sport pilots. */
 const RUNWAY_FT = { min: 2500, max: 6500 };
-const WASHINGTON = { lat: 38.85, lon: -77.04 };
+
+/** The app has no terrain data, so a trip stays inside one region that has no mountains. */
+const REGIONS = [
+  // The Great Plains and the Mississippi valley.
+  { south: 29, north: 47, west: -102, east: -87 },
+  // Indiana, western Ohio and southern Michigan.
+  { south: 38, north: 44, west: -87, east: -83.2 },
+  // The Southeast, below the Appalachians.
+  { south: 30.3, north: 34, west: -87, east: -80.5 },
+];
+type Region = (typeof REGIONS)[number];
 
 export interface Route extends Course {
   from: Airport;
   to: Airport;
 }
 
-const isWithin = (degrees: number, a: Airport, b: { lat: number; lon: number }) =>
-  Math.abs(a.lat - b.lat) < degrees && Math.abs(a.lon - b.lon) < degrees;
+const holds = ({ south, north, west, east }: Region, { lat, lon }: Airport) =>
+  lat > south && lat < north && lon > west && lon < east;
 
 /** Parallel runways would give "which runway?" two right answers. */
 function isPlain(runway: Runway): boolean {
@@ -31,19 +39,8 @@ function isPlain(runway: Runway): boolean {
   );
 }
 
-function suitsTraining(airport: Airport): boolean {
-  const { lat, lon, elevationFt, runways } = airport;
-  const inLower48 = airport.country === 'US' && lat > 24 && lat < 49 && lon > -125 && lon < -66;
-  return (
-    inLower48 &&
-    !airport.privateUse &&
-    // Flying near Washington takes special training: 14 CFR 91.161.
-    !isWithin(1.8, airport, WASHINGTON) &&
-    elevationFt >= 0 &&
-    elevationFt <= MAX_ELEVATION_FT &&
-    runways.length > 0 &&
-    runways.every(isPlain)
-  );
+function suitsTraining({ country, privateUse, runways }: Airport): boolean {
+  return country === 'US' && !privateUse && runways.length > 0 && runways.every(isPlain);
 }
 
 /** Two real public airports a training flight apart, or null if this draw found none. */
@@ -52,15 +49,19 @@ export function drawRoute(
   time: number,
   random: Random,
 ): Route | null {
-  const from = firstFound(200, () => {
-    const airport = pick(airports, random);
-    return suitsTraining(airport) ? airport : null;
+  const start = firstFound(200, () => {
+    const from = pick(airports, random);
+    const region = REGIONS.find((one) => holds(one, from));
+    return region && suitsTraining(from) ? { from, region } : null;
   });
-  if (!from) return null;
+  if (!start) return null;
 
+  const { from, region } = start;
   const nearby = airports.filter(
     (to) =>
-      isWithin(2, to, from) &&
+      Math.abs(to.lon - from.lon) < 2 &&
+      Math.abs(to.lat - from.lat) < 2 &&
+      holds(region, to) &&
       suitsTraining(to) &&
       Math.abs(to.elevationFt - from.elevationFt) <= MAX_RISE_FT,
   );

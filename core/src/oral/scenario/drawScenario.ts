@@ -11,7 +11,7 @@ import { drawWeather, weatherNearby, type PracticeWeather } from './drawWeather.
 import { fieldIn, type Field } from './fieldIn.ts';
 import { firstFound } from './firstFound.ts';
 
-const MIN_CRUISE_AGL_FT = 2500;
+const MIN_CRUISE_AGL_FT = 3500;
 const LOAD_FAULTS: LoadFault[] = ['none', 'none', 'weight', 'weight', 'cg'];
 
 /** A day trip that can be flown once the examiner's traps have been found and put right. */

@@ -14,7 +14,7 @@ export interface PracticeWeather {
   altimeterInHg: number;
 }
 
-/** A rough afternoon for the latitude, height and season, so that January in Maine is not hot. */
+/** A rough afternoon for the latitude, height and season, so that January in Iowa is not hot. */
 function usualTempC({ lat, elevationFt }: Airport, day: string): number {
   const month = Number(day.slice(5, 7));
   const winter = (1 + Math.cos(((month - 1) * Math.PI) / 6)) / 2;

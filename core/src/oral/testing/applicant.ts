@@ -104,7 +104,7 @@ export const solvers = {
   legalWeather(question) {
     const { prompt } = question;
     const [, aboveGroundFt] = figuresOf(question, 'Where');
-    const lowInG = /by day, in Class G/.test(prompt) && aboveGroundFt <= 1200;
+    const lowInG = /by day in Class G/.test(prompt) && aboveGroundFt <= 1200;
     const hazy =
       figuresOf(question, 'Flight visibility')[0] < (lowInG && /private/.test(prompt) ? 1 : 3);
     const close = !lowInG && !/Class B/.test(prompt) && figuresOf(question, 'Cloud')[0] < 500;

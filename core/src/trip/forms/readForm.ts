@@ -46,7 +46,8 @@ export function readForm<Draft, Value>(
   schema: z.ZodType<Value>,
   draft: Draft,
 ): FormReading<Draft, Value> {
-  const result = schema.safeParse(draft);
+  // A form's schema is built for one reading, so compiling it would never pay back.
+  const result = schema.safeParse(draft, { jitless: true });
   if (result.success) return { ok: true, value: result.data };
 
   const errors: FieldErrors<Draft> = {};

@@ -59,7 +59,7 @@ function takeoffFuelFinding({ loading, performance }: TripAircraft, load: Load):
     ? { standing: 'bad', text: `Takeoff fuel ${figure(gal)} gal is under the ${least} gal minimum` }
     : {
         standing: 'good',
-        text: `Takeoff fuel ${figure(gal)} gal, minimum ${least} shared evenly between the tanks`,
+        text: `Takeoff fuel ${figure(gal)} gal, minimum ${least} if the tanks are even`,
       };
 }
 
@@ -137,24 +137,33 @@ export function loadingWorksheet(aircraft: TripAircraft, load: Load): Worksheet 
     figures: [
       { label: 'Takeoff weight', text: `${figure(weighing.takeoff.weightLb)} lb` },
       { label: 'Takeoff CG', text: `${figure(weighing.takeoff.armIn, 2)} in` },
+      { label: 'Landing weight', text: `${figure(weighing.landing.weightLb)} lb` },
       { label: 'Most fuel', text: most.gal === null ? 'None' : `${figure(most.gal, 1)} gal` },
     ],
     table: tableOf(weighing),
     findings,
     working: [
-      fuelLine('Fuel', load.fuelGal),
-      fuelLine('Start, taxi and takeoff', climb.startTaxiTakeoffGal),
-      fuelLine('Trip fuel', load.burnGal),
-      { label: 'Each moment', text: 'Weight × arm' },
-      ...PHASES.map((phase) => {
-        const { momentLbIn, weightLb, armIn } = weighing[phase];
-        return {
-          label: `${PHASE_NAMES[phase]} CG`,
-          text: `${figure(momentLbIn)} ÷ ${figure(weightLb)} = ${figure(armIn, 2)} in`,
-        };
-      }),
-      { label: 'Forward limit', text: `A straight line from ${corners.join(' to ')}` },
-      ...most.working,
+      {
+        title: 'Weight and CG',
+        lines: [
+          fuelLine('Fuel', load.fuelGal),
+          fuelLine('Start, taxi and takeoff', climb.startTaxiTakeoffGal),
+          fuelLine('Trip fuel', load.burnGal),
+          { label: 'Each moment', text: 'Weight × arm' },
+          ...PHASES.map((phase) => {
+            const { momentLbIn, weightLb, armIn } = weighing[phase];
+            return {
+              label: `${PHASE_NAMES[phase]} CG`,
+              text: `${figure(momentLbIn)} ÷ ${figure(weightLb)} = ${figure(armIn, 2)} in`,
+            };
+          }),
+          {
+            label: 'Forward limit',
+            text: `A straight line from ${corners.join(' to ')} gives ${figure(weighing.takeoff.forwardIn, 2)} in at takeoff`,
+          },
+        ],
+      },
+      { title: 'Most fuel', lines: most.working },
     ],
     assumptions: [limits.baggageRule],
     sources: [

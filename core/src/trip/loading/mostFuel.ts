@@ -55,7 +55,7 @@ export function mostFuel(
         label: 'Room for fuel',
         text: `(${figure(allowedLb)} − ${figure(dryLb)}) ÷ ${fuel.lbPerGal} = ${figure(byWeightGal, 1)} gal, rounded down`,
       },
-      { label: 'Most fuel', text: conclusion() },
+      { label: 'Result', text: conclusion() },
     ],
   };
 }

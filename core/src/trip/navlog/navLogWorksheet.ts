@@ -24,7 +24,7 @@ const gallons = (gal: number) => `${figure(gal, 1)} gal`;
 
 function tableOf(plan: FlightPlan): Table {
   return {
-    columns: ['Leg', 'Distance', 'True course', 'Magnetic heading', 'Ground speed', 'Time', 'Fuel'],
+    columns: ['Leg', 'Distance', 'True course', 'Mag. heading', 'Ground speed', 'Time', 'Fuel'],
     rows: [
       ...plan.legs.map((leg) => ({
         cells: [
@@ -140,18 +140,17 @@ export function navLogWorksheet(
       { label: 'Time', text: `${figure(plan.minutes)} min` },
       { label: 'Fuel required', text: gallons(plan.requiredGal) },
       { label: 'True airspeed', text: `${plan.cruise.ktas} kt` },
+      { label: 'Fuel flow', text: `${gallons(plan.cruise.gph)}/h` },
     ],
     table: tableOf(plan),
     findings: [...fuel, ...cautionsFor(flight, plan)],
     working: [
-      ...plan.cruise.working,
+      { title: 'Cruise', lines: plan.cruise.working },
       ...plan.legs.map((leg) => ({
-        label: nameOf(leg),
-        text: [...headingWorking(plan, leg), ...fuelWorking(aircraft, plan, leg)]
-          .map(({ label, text }) => `${label}: ${text}.`)
-          .join('\n'),
+        title: nameOf(leg),
+        lines: [...headingWorking(plan, leg), ...fuelWorking(aircraft, plan, leg)],
       })),
-      ...reserveWorking(plan),
+      { title: 'Fuel', lines: reserveWorking(plan) },
     ],
     assumptions: [
       climb.conditions,

@@ -1,13 +1,13 @@
 import { normalizeDegrees, toMagnetic } from '../../geo/index.ts';
 import type { DegreesMagnetic, DegreesTrue } from '../../units/index.ts';
-import { round, roundDown, roundUp } from '../../worksheet/index.ts';
+import { cfr, round, roundDown, roundUp } from '../../worksheet/index.ts';
 import type { TripAircraft } from '../aircraftSchemas.ts';
 import { offTable, type OffTable } from '../offTable.ts';
 import { climbBetween, type Climb } from './climbBetween.ts';
 import { cruiseAt, type Cruise, type CruiseSetting } from './cruiseAt.ts';
 import { windTriangle, type WindAloft, type WindTriangle } from './windTriangle.ts';
 
-export const RESERVE = { dayMinutes: 30, nightMinutes: 45, source: '14 CFR 91.151(a)' };
+export const RESERVE = { dayMinutes: 30, nightMinutes: 45, source: cfr('91.151(a)') };
 
 interface Stop {
   code: string;

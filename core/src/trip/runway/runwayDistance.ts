@@ -91,6 +91,12 @@ export function runwayDistance(
     label: `Table at ${figure(row.altitudeFt)} ft and ${atTemperature}`,
     text: both({ rollFt: readRow(row.rollFt, columns), totalFt: readRow(row.totalFt, columns) }),
   }));
+  if (columns.low !== columns.high) {
+    working.unshift({
+      label: 'Temperature',
+      text: `${figure(columns.fraction * 100)}% of the way from ${columns.low.heading} to ${columns.high.heading} °C`,
+    });
+  }
   if (rows.low !== rows.high) {
     working.push({
       label: `At ${figure(pressureFt)} ft, ${figure(rows.fraction * 100)}% of the way between`,

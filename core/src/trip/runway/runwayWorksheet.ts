@@ -61,7 +61,10 @@ export function runwayWorksheet(
     { label: 'Air', text: `${figure(tempC)} °C, ${figure(conditions.altimeterInHg, 2)} inHg` },
     { label: 'Wind', text: windInWords(conditions.wind) },
   ];
-  const working = [...air.working, ...wind.working];
+  const working = [
+    { title: 'Air', lines: air.working },
+    { title: 'Wind', lines: wind.working },
+  ].filter(({ lines }) => lines.length > 0);
   const sources = [
     `Distances and corrections: ${performance[operation].source}`,
     `Wind limits: ${performance.wind.source}`,
@@ -85,6 +88,7 @@ export function runwayWorksheet(
       { label: 'Ground roll', text: `${figure(distance.rollFt)} ft` },
       { label: 'Over 50 ft', text: `${figure(distance.totalFt)} ft` },
       { label: 'Density altitude', text: `${figure(densityFt)} ft` },
+      { label: 'Crosswind', text: `${figure(crosswindKt)} kt` },
     ],
     table: distance.cells,
     // A table's edge errs on the safe side, so it is told but leaves the verdict alone.
@@ -92,7 +96,7 @@ export function runwayWorksheet(
       ...findings,
       ...distance.edges.map((text): Finding => ({ standing: 'caution', text })),
     ],
-    working: [...working, ...distance.working],
+    working: [...working, { title: 'Distance', lines: distance.working }],
     assumptions: [performance[operation].conditions, 'Book figures, with no safety margin added.'],
     sources,
   };

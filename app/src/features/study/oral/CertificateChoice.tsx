@@ -9,7 +9,7 @@ const CERTIFICATES: Choice<Certificate>[] = [
 ];
 
 interface Props {
-  value: Certificate;
+  value: Certificate | null;
   onChange: (certificate: Certificate) => void;
 }
 

@@ -14,7 +14,7 @@ import { Chip } from '#ui/Chip.tsx';
 import { NumberField } from '#ui/NumberField.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { SourceNote } from '#ui/SourceNote.tsx';
-import { Row, Stack } from '#ui/Stack.tsx';
+import { Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { FindingRow } from '#ui/worksheet/FindingRow.tsx';
 
@@ -41,7 +41,7 @@ export function ComputedStep({ answer, onNext, ...step }: Props): ReactNode {
           variant="question"
         />
         <Stack gap="xs">
-          <Text strong>{`Answer: ${rightAnswer(question.expected)}`}</Text>
+          <Text strong>{`The answer: ${rightAnswer(question.expected)}`}</Text>
           <Text variant="small" tone="muted">
             {answer.note}
           </Text>
@@ -88,21 +88,12 @@ function Problem({ question, heading, onAnswer }: StepProps<'computed'>): ReactN
               onSubmitEditing={submit}
             />
           )}
-          <Row>
-            <Button
-              label="Pass"
-              variant="outlined"
-              size="answer"
-              onPress={() => onAnswer(UNANSWERED)}
-            />
-            <Button
-              label="Answer"
-              size="answer"
-              grow
-              disabled={expected.kind === 'choice' && choice === null}
-              onPress={submit}
-            />
-          </Row>
+          <Button
+            label="Answer"
+            size="answer"
+            disabled={expected.kind === 'choice' && choice === null}
+            onPress={submit}
+          />
         </>
       }
     >
@@ -121,6 +112,7 @@ function Problem({ question, heading, onAnswer }: StepProps<'computed'>): ReactN
           ))}
         </Stack>
       )}
+      <Button label="I don’t know" variant="plain" onPress={() => onAnswer(UNANSWERED)} />
     </Screen>
   );
 }

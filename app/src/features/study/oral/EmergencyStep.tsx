@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { findProcedure } from '#catalog/procedures.ts';
 import { Button } from '#ui/Button.tsx';
 import { Screen } from '#ui/Screen.tsx';
-import { Row } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 
 import { EmergencyDrill } from '../drills/EmergencyDrill.tsx';
@@ -27,20 +26,11 @@ export function EmergencyStep({ question, heading, onAnswer }: StepProps<'emerge
   }
   return (
     <Screen
-      footer={
-        <Row>
-          <Button
-            label="Pass"
-            variant="outlined"
-            size="answer"
-            onPress={() => onAnswer(UNANSWERED)}
-          />
-          <Button label="Fly it" tone="danger" size="answer" grow onPress={() => setFlying(true)} />
-        </Row>
-      }
+      footer={<Button label="Fly it" tone="danger" size="answer" onPress={() => setFlying(true)} />}
     >
       {heading}
       <Text tone="muted">Show the examiner on the panel what you would do.</Text>
+      <Button label="I don’t know" variant="plain" onPress={() => onAnswer(UNANSWERED)} />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { examDayChecklist } from '#catalog/examDayChecklist.ts';
 import { useNow } from '#ports/useNow.ts';
 import { examDaySetting } from '#store/orals/examDaySetting.ts';
-import { studyGoalSetting, type StudyGoal } from '#store/reviews/studyGoalSetting.ts';
+import { studyGoalSetting } from '#store/reviews/studyGoalSetting.ts';
 import { useDraft, type Draft } from '#store/settings/useDraft.ts';
 import { ChoiceGroup } from '#ui/ChoiceGroup.tsx';
 import { DateField } from '#ui/DateField.tsx';
@@ -49,7 +49,7 @@ function Checklist({
   goal,
   entries,
 }: {
-  goal: Draft<StudyGoal>;
+  goal: Draft<typeof studyGoalSetting.fallback>;
   entries: Draft<ChecklistEntries>;
 }): ReactNode {
   const today = dayOf(useNow(HOUR));
@@ -75,14 +75,14 @@ function Checklist({
       footer={
         <>
           {retrySave && <UnsavedBanner onRetry={retrySave} />}
-          <Text variant="small" strong aria-live="polite">
+          <Text variant="small" strong aria-live="polite" numberOfLines={2}>
             {`${ready} of ${total} ready`}
             {problems.length > 0 && (
               <Text
                 variant="small"
                 strong
                 tone="danger"
-              >{` · ${problems.length} ${problems.length === 1 ? 'date' : 'dates'} to fix`}</Text>
+              >{` · Check ${problems.map(({ title }) => title).join(', ')}`}</Text>
             )}
           </Text>
           <ProgressBar label="Items ready" value={ready / total} tone="success" />

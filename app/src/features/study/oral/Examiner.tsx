@@ -26,22 +26,16 @@ interface Props {
   onHold: (index: number | null) => void;
 }
 
-/** Puts the current question, and stores its answer. */
-export function Examiner({ oral, index, question, onHold }: Props): ReactNode {
+/** Puts the current question, aloud if that is wanted. */
+export function Examiner(props: Props): ReactNode {
+  const { oral, index, question, onHold } = props;
   const navigation = useAppNavigation();
-  const store = useStore();
   const [readAloud] = useReadAloud();
-  const given = oral.answers[index];
 
   // Working a problem on paper takes longer than a phone waits to lock, and locking silences it.
   const focused = useIsFocused();
   useScreenAwake(focused);
-  useSpeaking(readAloud && focused && !given ? question.prompt : null);
-
-  const answer = useAction((reply: Answer) => {
-    if (question.kind === 'computed') onHold(index);
-    return answerOral(store, index, reply, examinerCards);
-  }, 'Your answer could not be saved.');
+  useSpeaking(readAloud && focused && !oral.answers[index] ? question.prompt : null);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -50,22 +44,32 @@ export function Examiner({ oral, index, question, onHold }: Props): ReactNode {
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, oral, onHold]);
 
+  return <Step key={index} {...props} />;
+}
+
+/** Each question has its own action, so that the last one's writes never swallow a quick answer. */
+function Step({ oral, index, question, onHold }: Props): ReactNode {
+  const store = useStore();
+  const answer = useAction((reply: Answer) => {
+    if (question.kind === 'computed') onHold(index);
+    return answerOral(store, index, reply, examinerCards);
+  }, 'Your answer could not be saved.');
+
   const step = {
     heading: <QuestionHeading oral={oral} index={index} question={question} />,
     onAnswer: answer.run,
   };
   switch (question.kind) {
     case 'recall':
-      return <RecallStep key={index} {...step} question={question} />;
+      return <RecallStep {...step} question={question} />;
     case 'emergency':
-      return <EmergencyStep key={index} {...step} question={question} />;
+      return <EmergencyStep {...step} question={question} />;
     case 'computed':
       return (
         <ComputedStep
-          key={index}
           {...step}
           question={question}
-          answer={given}
+          answer={oral.answers[index]}
           onNext={() => onHold(null)}
         />
       );

@@ -7,6 +7,7 @@ import { loadOralMaterial } from '#catalog/oralMaterial.ts';
 import type { OralRecord } from '#store/orals/oralSettings.ts';
 import { startOral, watchOrals } from '#store/orals/orals.ts';
 import { studyGoalSetting } from '#store/reviews/studyGoalSetting.ts';
+import { writeSetting } from '#store/settings/setting.ts';
 import { useSetting } from '#store/settings/useSetting.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
 import { useStore } from '#store/useStore.ts';
@@ -15,6 +16,7 @@ import { Card } from '#ui/Card.tsx';
 import { CheckRow } from '#ui/CheckRow.tsx';
 import { ChoiceGroup, type Choice } from '#ui/ChoiceGroup.tsx';
 import { useDialogs } from '#ui/dialogs/useDialogs.ts';
+import { FieldError } from '#ui/FieldError.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
 import { ListRow } from '#ui/ListRow.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
@@ -48,15 +50,22 @@ function Lobby({ orals }: { orals: OralRecord[] }): ReactNode {
   const { confirm } = useDialogs();
   const goal = useSetting(studyGoalSetting);
   const [readAloud, turnReadAloud] = useReadAloud();
-  const [chosen, setChosen] = useState<Certificate>();
+  const [tried, setTried] = useState(false);
   const [length, setLength] = useState<OralLength>('short');
 
-  const certificate = chosen ?? goal.data?.certificate ?? 'sport';
+  const certificate = goal.data?.certificate ?? null;
   const unfinished = orals.find(({ finished }) => !finished);
   const debriefed = orals.filter(({ finished, answers }) => finished && answers.length > 0);
   const open = (oralId: string): void => navigation.navigate('OralSitting', { oralId });
 
+  const choose = useAction(async (chosen: Certificate) => {
+    if (goal.data)
+      await writeSetting(store, studyGoalSetting, { ...goal.data, certificate: chosen });
+  }, 'Your certificate could not be saved.');
+
   const start = useAction(async () => {
+    setTried(true);
+    if (certificate === null) return;
     const agreed =
       !unfinished?.answers.length ||
       (await confirm({
@@ -98,8 +107,11 @@ function Lobby({ orals }: { orals: OralRecord[] }): ReactNode {
         </Text>
       )}
 
-      <Section title="New oral">
-        <CertificateChoice value={certificate} onChange={setChosen} />
+      <Section title="Your certificate">
+        <CertificateChoice value={certificate} onChange={choose.run} />
+        {tried && certificate === null && <FieldError message="Choose your certificate first." />}
+      </Section>
+      <Section title="Length">
         <ChoiceGroup label="Length" choices={LENGTHS} value={length} onChange={setLength} />
         <Text variant="caption" tone="muted">
           {COVERS[length]}

@@ -1,11 +1,14 @@
 import { gradeRecall } from '@checkride/core/oral';
 import Check from 'lucide-react-native/icons/check';
+import Speech from 'lucide-react-native/icons/speech';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '#ui/Button.tsx';
 import { Card } from '#ui/Card.tsx';
 import { CheckRow } from '#ui/CheckRow.tsx';
+import { IconTile } from '#ui/IconTile.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
@@ -19,71 +22,75 @@ export function RecallStep({ question, heading, onAnswer }: StepProps<'recall'>)
   const { keyPoints, answer, why, sources } = question;
   const [revealed, setRevealed] = useState(false);
   const [ticked, setTicked] = useState<string[]>([]);
+  const hasParts = keyPoints.length > 1;
 
-  if (!revealed) {
-    return (
-      <Screen
-        footer={
-          <Button label="Show the key points" size="answer" onPress={() => setRevealed(true)} />
-        }
-      >
-        {heading}
-        <Text tone="muted">Answer aloud, as you would to the examiner.</Text>
-      </Screen>
-    );
-  }
+  const tick = (point: string, said: boolean): void =>
+    setTicked(said ? [...ticked, point] : ticked.filter((other) => other !== point));
 
   return (
     <Screen
+      // The marks wait, disabled, in their own place: a double tap must not mark an unseen answer.
       footer={
         <Row>
           <Button
-            label={
-              ticked.length === 0 ? 'Missed it' : `Said ${ticked.length} of ${keyPoints.length}`
-            }
+            label={ticked.length === 0 ? 'Missed it' : 'Only part'}
             icon={X}
             variant="outlined"
             tone="danger"
             size="answer"
             grow
-            disabled={ticked.length === keyPoints.length}
+            disabled={!revealed || ticked.length === keyPoints.length}
             onPress={() => onAnswer(gradeRecall(question, ticked))}
           />
           <Button
-            label={keyPoints.length > 1 ? 'Said it all' : 'Said it'}
+            label="Said it all"
             icon={Check}
             tone="success"
             size="answer"
             grow
+            disabled={!revealed}
             onPress={() => onAnswer(gradeRecall(question, keyPoints))}
           />
         </Row>
       }
     >
       {heading}
-      <Section title="Tick what was said">
-        <ListGroup>
-          {keyPoints.map((point) => (
-            <CheckRow
-              key={point}
-              label={point}
-              checked={ticked.includes(point)}
-              onChange={(said) =>
-                setTicked(said ? [...ticked, point] : ticked.filter((other) => other !== point))
-              }
-            />
-          ))}
-        </ListGroup>
-      </Section>
-      <Card>
-        {keyPoints.length > 1 && (
-          <Text variant="small" strong>
-            {answer}
+      {!revealed && (
+        <Card aria-label="Show the answer" style={styles.cover} onPress={() => setRevealed(true)}>
+          <IconTile icon={Speech} size={56} />
+          <Text tone="muted" center>
+            Answer aloud, as you would to the examiner.
           </Text>
-        )}
-        <Text variant="small">{why}</Text>
-        <SourceNote source={sources.join('; ')} />
-      </Card>
+          <Text strong tone="action" center>
+            Show the answer
+          </Text>
+        </Card>
+      )}
+      {revealed && hasParts && (
+        <Section title="Tick what was said">
+          <ListGroup>
+            {keyPoints.map((point) => (
+              <CheckRow
+                key={point}
+                label={point}
+                checked={ticked.includes(point)}
+                onChange={(said) => tick(point, said)}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      {revealed && (
+        <Card>
+          <Text strong>{answer}</Text>
+          <Text variant="small">{why}</Text>
+          <SourceNote source={sources.join('; ')} />
+        </Card>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

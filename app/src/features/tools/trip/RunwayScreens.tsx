@@ -7,10 +7,10 @@ import { CheckRow } from '#ui/CheckRow.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { NumberField } from '#ui/NumberField.tsx';
-import { Section } from '#ui/Section.tsx';
 
 import { Calculator } from './Calculator.tsx';
 import { FieldPair } from './FieldPair.tsx';
+import { FormSection } from './FormSection.tsx';
 import { MetarFill } from './MetarFill.tsx';
 import { RunwayPicker } from './RunwayPicker.tsx';
 import { useFields } from './useFields.ts';
@@ -48,7 +48,7 @@ function Runway({
 
   return (
     <Calculator sheet={value?.sheet} onInvalid={check} retrySave={retrySave}>
-      <Section title="Runway">
+      <FormSection title="Runway">
         <RunwayPicker airport={airport} draft={draft} onFill={fill} />
         <FieldPair>
           <NumberField label="Elevation, ft" signed {...propsOf('elevationFt')} />
@@ -60,9 +60,9 @@ function Runway({
           hint="The airport list gives the full length. Subtract any part that you cannot use."
           {...propsOf('lengthFt')}
         />
-      </Section>
+      </FormSection>
 
-      <Section title="Weather">
+      <FormSection title="Weather">
         {airport && (
           <MetarFill key={airport.code} airport={airport} metar={draft.metar} onFill={fill} />
         )}
@@ -86,7 +86,7 @@ function Runway({
           <NumberField label="Wind speed" unit="kt" {...propsOf('windKt')} />
           <NumberField label="Gusts" unit="kt" placeholder="None" {...propsOf('gustKt')} />
         </FieldPair>
-      </Section>
+      </FormSection>
 
       <ListGroup>
         <CheckRow

@@ -8,13 +8,13 @@ import { Button } from '#ui/Button.tsx';
 import { ChoiceGroup } from '#ui/ChoiceGroup.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { NumberField } from '#ui/NumberField.tsx';
-import { Section } from '#ui/Section.tsx';
 import { SourceNote } from '#ui/SourceNote.tsx';
 import { TextField } from '#ui/TextField.tsx';
 
 import { Calculator } from './Calculator.tsx';
 import { EnvelopeChart } from './EnvelopeChart.tsx';
 import { FieldPair } from './FieldPair.tsx';
+import { FormSection } from './FormSection.tsx';
 import { useFields } from './useFields.ts';
 import { useTrip, type TripEditor } from './useTrip.ts';
 
@@ -51,7 +51,7 @@ function Loading({ trip, change, retrySave }: TripEditor): ReactNode {
       onInvalid={check}
       retrySave={retrySave}
     >
-      <Section title="Airplane">
+      <FormSection title="Airplane">
         <ChoiceGroup
           label="Airplane"
           choices={AIRPLANES}
@@ -86,9 +86,9 @@ function Loading({ trip, change, retrySave }: TripEditor): ReactNode {
             />
           </>
         )}
-      </Section>
+      </FormSection>
 
-      <Section title="Load">
+      <FormSection title="Load">
         <FieldPair>
           <NumberField label="Pilot" unit="lb" {...propsOf('pilotLb')} />
           <NumberField label="Passenger" unit="lb" {...propsOf('passengerLb')} />
@@ -110,17 +110,17 @@ function Loading({ trip, change, retrySave }: TripEditor): ReactNode {
             onPress={() => change('load', { burnGal: logged })}
           />
         )}
-      </Section>
+      </FormSection>
 
       {!sample && (
-        <Section title="Arms">
+        <FormSection title="Arms">
           <FieldPair>
             <NumberField label="Seat arm" unit="in" {...propsOf('seatArmIn')} />
             <NumberField label="Fuel arm" unit="in" {...propsOf('fuelArmIn')} />
           </FieldPair>
           <NumberField label="Baggage arm" unit="in" {...propsOf('baggageArmIn')} />
           <SourceNote source={`Standard arms: ${aircraft.loading.arms.source}`} />
-        </Section>
+        </FormSection>
       )}
     </Calculator>
   );

@@ -11,11 +11,11 @@ import { ListGroup } from '#ui/ListGroup.tsx';
 import { ListRow } from '#ui/ListRow.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { NumberField } from '#ui/NumberField.tsx';
-import { Section } from '#ui/Section.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { Calculator } from './Calculator.tsx';
 import { FieldPair } from './FieldPair.tsx';
+import { FormSection } from './FormSection.tsx';
 import { useFields } from './useFields.ts';
 import { useTrip, type TripEditor } from './useTrip.ts';
 
@@ -54,7 +54,7 @@ function NavLog({ trip, routes, change, retrySave }: TripEditor): ReactNode {
 
   return (
     <Calculator sheet={value?.sheet} onInvalid={check} retrySave={retrySave}>
-      <Section title="Route">
+      <FormSection title="Route">
         <ListGroup>
           {routes.length === 0 ? (
             <ListRow
@@ -84,9 +84,9 @@ function NavLog({ trip, routes, change, retrySave }: TripEditor): ReactNode {
         ) : (
           checked && errors?.legs !== undefined && <FieldError message={errors.legs} />
         )}
-      </Section>
+      </FormSection>
 
-      <Section title="Cruise">
+      <FormSection title="Cruise">
         <FieldPair>
           <NumberField label="Altitude, MSL" unit="ft" {...propsOf('altitudeFt')} />
           <NumberField label="Power" unit="RPM" {...propsOf('rpm')} />
@@ -96,9 +96,9 @@ function NavLog({ trip, routes, change, retrySave }: TripEditor): ReactNode {
           <NumberField label="Wind from" unit="° true" {...propsOf('windDir')} />
           <NumberField label="Wind speed" unit="kt" {...propsOf('windKt')} />
         </FieldPair>
-      </Section>
+      </FormSection>
 
-      <Section title="Fuel">
+      <FormSection title="Fuel">
         <NumberField
           label="Fuel aboard"
           unit="gal"
@@ -111,7 +111,7 @@ function NavLog({ trip, routes, change, retrySave }: TripEditor): ReactNode {
           value={night}
           onChange={(chosen) => change('navLog', { night: chosen })}
         />
-      </Section>
+      </FormSection>
     </Calculator>
   );
 }

@@ -40,7 +40,7 @@ const PARTS = [
     screen: 'TripLog',
     icon: Compass,
     title: 'Navigation log',
-    purpose: 'Heading, time and fuel for each leg',
+    purpose: 'Headings, times and fuel',
     work: workNavLog,
   },
   {

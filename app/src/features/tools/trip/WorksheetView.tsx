@@ -43,11 +43,11 @@ export function WorksheetView({ sheet, chart }: Props): ReactNode {
       <Section title="Given">
         <LineList lines={sheet.given} />
       </Section>
-      {sheet.working.length > 0 && (
-        <Section title="Working">
-          <LineList lines={sheet.working} />
+      {sheet.working.map(({ title, lines }, index) => (
+        <Section key={index} title={`Working: ${title}`}>
+          <LineList lines={lines} />
         </Section>
-      )}
+      ))}
       <Section title="Conditions and sources">
         {sheet.assumptions.map((text) => (
           <Text key={text} variant="small">
