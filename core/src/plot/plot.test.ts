@@ -51,8 +51,21 @@ test('half the globe gets no scale bar', () => {
 
 test('a path drops what cannot be seen and keeps both ends', () => {
   const points = [0, 0.5, 1, 2, 2.1].map((x) => ({ x, y: 0 }));
-  expect(linePath(points)).toBe('M0.0 0.0L2.0 0.0L2.1 0.0');
+  expect(linePath(points)).toBe('M0.0 0.0L2.1 0.0');
   expect(linePath([])).toBe('');
+});
+
+test('a path keeps a corner and the tip of a spike', () => {
+  const points = [
+    [0, 0],
+    [2, 0],
+    [4, 0],
+    [4, 2],
+    [4, 4],
+    [4, 2],
+    [4, 0],
+  ].map(([x, y]) => ({ x, y }));
+  expect(linePath(points)).toBe('M0.0 0.0L4.0 0.0L4.0 4.0L4.0 0.0');
 });
 
 test('of two labels that overlap, the first stays', () => {
