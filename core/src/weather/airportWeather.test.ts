@@ -104,9 +104,11 @@ describe('would you go', () => {
     ['27008KT 10SM CLR', false],
     ['27008KT 10SM VCTS SCT050CB', true],
     ['27008KT 10SM -FZRA OVC050', true],
+    ['27015G22KT 10SM CLR', false],
+    ['27015G23KT 10SM CLR', true],
     ['27008KT 10SM BKN025', true],
     ['27008KT 10SM', true],
   ])('is %s a concern: %s', (body, concern) => {
-    expect(weighConditions(decode(body)).concern).toBe(concern);
+    expect(weighConditions(decode(body), 22).concern).toBe(concern);
   });
 });

@@ -18,11 +18,19 @@ export const LOOK_AHEAD_HOURS = 6;
 /** These can come with a VFR ceiling and visibility. */
 const HAZARD = /thunderstorm|freezing|ice pellets|hail|funnel|tornado|squall|volcanic|snow/;
 
-const hazardsIn = ({ weather }: Conditions) => weather?.filter((one) => HAZARD.test(one)) ?? [];
+/** `maxWindKt` is the most in which the airplane's maker recommends operating it. */
+function hazardsIn({ weather, windKt, gustKt }: Conditions, maxWindKt: number): string[] {
+  const peakKt = gustKt ?? windKt ?? 0;
+  return (weather ?? [])
+    .filter((one) => HAZARD.test(one))
+    .concat(
+      peakKt > maxWindKt ? `wind to ${peakKt} kt (over the recommended ${maxWindKt} kt)` : [],
+    );
+}
 
-export function weighConditions(conditions: Conditions): Finding {
+export function weighConditions(conditions: Conditions, maxWindKt: number): Finding {
   const { flightCategory, ceilingFt, sky } = conditions;
-  const hazards = hazardsIn(conditions);
+  const hazards = hazardsIn(conditions, maxWindKt);
   const facts = [
     sky === 'reported' && ceilingFt === null
       ? 'no ceiling'
@@ -37,7 +45,11 @@ export function weighConditions(conditions: Conditions): Finding {
 }
 
 /** The worst that the next hours may bring, TEMPO and PROB included. */
-export function weighForecast(timeline: readonly TimelineEntry[], now: number): Finding {
+export function weighForecast(
+  timeline: readonly TimelineEntry[],
+  now: number,
+  maxWindKt: number,
+): Finding {
   const horizon = now + LOOK_AHEAD_HOURS * HOUR;
   const ahead = timeline
     .flatMap(({ spans, passing, period }) => spans.map((span) => ({ ...span, passing, period })))
@@ -49,11 +61,15 @@ export function weighForecast(timeline: readonly TimelineEntry[], now: number): 
     `${span.passing ? 'possible ' : ''}${span.from > now ? `from ${formatZulu(span.from)}` : 'now'}`;
   const category = worstCategory(ahead.map((span) => span.category));
   const worst = ahead.find((span) => span.category === category && category !== 'VFR');
-  const stormy = ahead.find((span) => hazardsIn(span.period).length > 0);
+  const hazards = new Map<string, string>();
+  for (const span of ahead) {
+    const named = hazardsIn(span.period, maxWindKt).join(' and ');
+    if (named && !hazards.has(named)) hazards.set(named, `${named} ${when(span)}`);
+  }
   const endsAt = Math.max(...ahead.map((span) => span.to));
   const facts = [
     worst ? `${category ?? 'Category unknown'} ${when(worst)}` : 'VFR',
-    stormy && `${hazardsIn(stormy.period).join(', ')} ${when(stormy)}`,
+    ...hazards.values(),
     endsAt < horizon && `the forecast ends at ${formatZulu(endsAt)}`,
   ].filter(Boolean);
   return { text: `${facts.join('; ')}.`, concern: category !== 'VFR' || facts.length > 1 };

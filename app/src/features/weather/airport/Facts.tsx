@@ -3,6 +3,7 @@ import { Text } from '#ui/Text.tsx';
 import { useFontScale } from '#ui/theme/useFontScale.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { keepUnits } from './keepUnits.ts';
 
 const LARGE_TEXT = 1.3;
 
@@ -18,7 +19,7 @@ export function Facts({ facts }: { facts: Record<string, string | null> }): Reac
               <Text variant="caption" tone="muted">
                 {label}
               </Text>
-              <Text strong>{value}</Text>
+              <Text strong>{keepUnits(value)}</Text>
             </Stack>
           ),
       )}

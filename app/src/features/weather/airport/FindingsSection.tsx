@@ -1,4 +1,5 @@
 import { aircraft } from '#catalog/aircraft.ts';
+import { tripAircraft } from '#catalog/tripAircraft.ts';
 import { Card } from '#ui/Card.tsx';
 import { Divider } from '#ui/Divider.tsx';
 import { Icon } from '#ui/Icon.tsx';
@@ -40,8 +41,7 @@ export function FindingsSection({ airport, observation, taf, winds, now }: Props
   const { report, metar } = observation;
   const { altimeterInHg, tempC } = metar;
   const timeline = taf ? forecastTimeline(decodeTaf(taf.raw, new Date(taf.issuedAt))) : [];
-  const metarIsStale = freshnessOf(report, now) === 'stale';
-  const tafIsStale = taf !== undefined && freshnessOf(taf, now) === 'stale';
+  const maxWindKt = tripAircraft.performance.wind.maxRecommendedKt;
 
   const pressure =
     altimeterInHg === null ? null : pressureAltitudeFt({ ...airport, altimeterInHg });
@@ -55,16 +55,23 @@ export function FindingsSection({ airport, observation, taf, winds, now }: Props
   return (
     <Section title="Would you go?">
       <Card>
-        <FindingRow topic="Conditions" stale={metarIsStale} {...weighConditions(metar)} />
+        <FindingRow
+          topic="Conditions"
+          report={report}
+          now={now}
+          {...weighConditions(metar, maxWindKt)}
+        />
         <FindingRow
           topic="Crosswind"
-          stale={metarIsStale}
+          report={report}
+          now={now}
           {...weighCrosswind(winds, aircraft.demonstratedCrosswindKt)}
         />
         <FindingRow
           topic={`Next ${LOOK_AHEAD_HOURS} hours`}
-          stale={tafIsStale}
-          {...weighForecast(timeline, now)}
+          report={taf}
+          now={now}
+          {...weighForecast(timeline, now, maxWindKt)}
         />
         <Divider />
         <Facts
@@ -83,16 +90,21 @@ function FindingRow({
   topic,
   text,
   concern,
-  stale,
-}: Finding & { topic: string; stale: boolean }): ReactNode {
-  const isFine = !concern && !stale;
+  report,
+  now,
+}: Finding & { topic: string; report: WeatherReport | undefined; now: number }): ReactNode {
+  const isStale = report !== undefined && freshnessOf(report, now) === 'stale';
+  const isFine = !concern && !isStale;
+  const caveats = [report?.atField === false && `from ${report.icao}`, isStale && 'stale']
+    .filter(Boolean)
+    .join(', ');
   return (
     <Row gap="md" accessible style={styles.finding}>
       <View role="img" aria-label={isFine ? 'No concern' : 'Caution'}>
         <Icon icon={isFine ? CircleCheck : TriangleAlert} tone={isFine ? 'success' : 'caution'} />
       </View>
       <Stack gap="none" grow>
-        <Text strong>{stale ? `${topic}, by a stale report` : topic}</Text>
+        <Text strong>{caveats ? `${topic} (${caveats})` : topic}</Text>
         <Text variant="small">{keepUnits(text)}</Text>
       </Stack>
     </Row>

@@ -22,11 +22,7 @@ export function MissingReport({ kind, weather }: Props): ReactNode {
   ) : (
     <Banner
       title={`No ${name} issued`}
-      message={
-        report
-          ? 'The nearest is below. It is for another field.'
-          : 'No station nearby has one either.'
-      }
+      message={report ? 'The one below is for another field.' : 'No station nearby has one either.'}
     />
   );
 }
