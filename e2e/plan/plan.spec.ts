@@ -62,6 +62,9 @@ test('one tap starts a run of cards and drills, which can be undone, left and fi
 
 test('the plan says how many minutes would do, and follows the calendar', async ({ page }) => {
   await openOn(page, '2030-01-07', '/study/plan');
+  await page.getByLabel('Checkride date').pressSequentially('0117');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/not a whole, real date/);
   await fillPlan(page, '2029-12-31', '1000');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText([/has passed/, /from 5 to 240/]);

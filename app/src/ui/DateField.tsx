@@ -14,17 +14,19 @@ interface Props extends Pick<DateInputProps, 'label' | 'value' | 'onChange'> {
   mode?: DateInputProps['mode'];
   hint?: string;
   error?: string | undefined;
+  /** Says whether a browser's field was left half typed, for a form that must not save it so. */
+  onLeave?: (unfinished: boolean) => void;
 }
 
 /** A day or a time of day, chosen with the platform's own picker. It may be left empty. */
-export function DateField({ mode = 'date', hint, error, ...field }: Props): ReactNode {
+export function DateField({ mode = 'date', hint, error, onLeave, ...field }: Props): ReactNode {
   const [unfinished, setUnfinished] = useState(false);
-  const problem = unfinished && field.value === null ? `That is not a whole, real ${mode}.` : error;
+  const problem = unfinished && !field.value ? `That is not a whole, real ${mode}.` : error;
   const input: DateInputProps = {
     ...field,
     mode,
     invalid: Boolean(problem),
-    trailing: field.value !== null && (
+    trailing: Boolean(field.value) && (
       <IconButton
         icon={X}
         tone="muted"
@@ -40,7 +42,13 @@ export function DateField({ mode = 'date', hint, error, ...field }: Props): Reac
         {field.label}
       </Text>
       {Platform.OS === 'web' ? (
-        <BrowserDateInput {...input} onLeave={setUnfinished} />
+        <BrowserDateInput
+          {...input}
+          onLeave={(halfTyped) => {
+            setUnfinished(halfTyped);
+            onLeave?.(halfTyped);
+          }}
+        />
       ) : (
         <PhoneDateInput {...input} />
       )}

@@ -87,6 +87,8 @@ export function StudyPlanForm({ saved }: { saved: StudyPlan }): ReactNode {
             label="Checkride date"
             value={state.value}
             error={state.meta.errors[0]?.message}
+            // Empty text, unlike null, fails the form's rules.
+            onLeave={(unfinished) => handleChange(unfinished ? '' : state.value || null)}
             onChange={handleChange}
           />
         )}
