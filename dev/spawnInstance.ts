@@ -4,9 +4,11 @@ import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import project from '../package.json' with { type: 'json' };
 import { TEST_SECRET } from './startTestServer.ts';
 
 const MAIN = path.join(import.meta.dirname, '../server/src/main.ts');
+const MEMORY_FLAGS = project.scripts.start.split(' ').filter((word) => word.startsWith('--max-'));
 
 export interface Instance {
   url: string;
@@ -39,7 +41,7 @@ export async function spawnInstance(settings: Record<string, string>): Promise<I
     WEATHER_SOURCE_URL: `${url}/api/no-weather/`,
     ...settings,
   };
-  const child = spawn(process.execPath, [MAIN], { env });
+  const child = spawn(process.execPath, [...MEMORY_FLAGS, MAIN], { env });
   const ended = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {

@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+
 import { LIVE, maskPost, type LiveFrame } from '@checkride/core/contract';
 import type { WebSocket } from '@fastify/websocket';
 
@@ -19,13 +21,20 @@ export class Subscriber {
   seq = 0;
   blocked: ReadonlySet<string>;
   readonly #socket: WebSocket;
+  readonly #connection: Writable;
   #hasAnswered = true;
 
-  constructor(socket: WebSocket, caller: Caller, blocked: ReadonlySet<string>) {
+  constructor(
+    socket: WebSocket,
+    connection: Writable,
+    caller: Caller,
+    blocked: ReadonlySet<string>,
+  ) {
     this.memberId = caller.memberId;
     this.sessionId = caller.sessionId;
     this.blocked = blocked;
     this.#socket = socket;
+    this.#connection = connection;
     socket.on('pong', () => (this.#hasAnswered = true));
   }
 
@@ -71,6 +80,12 @@ export class Subscriber {
 
   #write(bytes: Buffer): void {
     if (this.#socket.bufferedAmount > MAX_BUFFERED_BYTES) this.#socket.terminate();
-    if (this.isOpen) this.#socket.send(bytes, { binary: false });
+    if (!this.isOpen) return;
+    // System calls are most of the cost of delivery, so a backlog of events goes out in one.
+    if (!this.#connection.writableCorked) {
+      this.#connection.cork();
+      process.nextTick(() => this.#connection.uncork());
+    }
+    this.#socket.send(bytes, { binary: false });
   }
 }

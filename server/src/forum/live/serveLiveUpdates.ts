@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+
 import {
   LIVE,
   parseFrame,
@@ -44,12 +46,16 @@ export async function serveLiveUpdates(
   repeat(server, 'send heartbeats', LIVE.heartbeatMs, () => feed.heartbeat());
   server.addHook('onClose', listen(databaseUrl, EVENT_CHANNEL, advance));
 
-  async function subscribe(socket: WebSocket, { token, after }: SubscribeFrame): Promise<void> {
+  async function subscribe(
+    socket: WebSocket,
+    connection: Writable,
+    { token, after }: SubscribeFrame,
+  ): Promise<void> {
     if (socket.readyState !== socket.OPEN) return;
     try {
       const caller = await authenticate(auth, `Bearer ${token}`);
       const blocked = await readBlocked(db, caller.memberId);
-      await feed.add(new Subscriber(socket, caller, blocked), after);
+      await feed.add(new Subscriber(socket, connection, caller, blocked), after);
     } catch (err) {
       if (err instanceof Refusal) return socket.close(LIVE.signedOutCode);
       log.error({ err }, 'Could not subscribe a socket');
@@ -59,13 +65,13 @@ export async function serveLiveUpdates(
 
   const inTurn = createTurnstile(SUBSCRIBING_AT_ONCE);
   await server.register(websocket, { options: SOCKET_OPTIONS });
-  server.get(LIVE.path, { websocket: true }, (socket) => {
+  server.get(LIVE.path, { websocket: true }, (socket, request) => {
     const silence = setTimeout(() => socket.close(POLICY_VIOLATION), SUBSCRIBE_WITHIN_MS);
     socket.once('close', () => clearTimeout(silence));
     socket.once('message', (data: Buffer) => {
       clearTimeout(silence);
       const frame = parseFrame(subscribeFrameSchema, data.toString());
-      if (frame) void inTurn(() => subscribe(socket, frame));
+      if (frame) void inTurn(() => subscribe(socket, request.socket, frame));
       else socket.close(POLICY_VIOLATION);
     });
   });
