@@ -11,8 +11,14 @@ import { startDevServer } from './server.ts';
 const APP_PORT = '8081';
 const APP_URL = `http://localhost:${APP_PORT}`;
 
-// No calls to Expo's servers, and one bundle, so that every screen also opens offline.
-const EXPO_DEFAULTS = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_NO_METRO_LAZY: '1' };
+const EXPO_DEFAULTS = {
+  // No telemetry, no calls to Expo's servers, and no download of a debugger.
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // One bundle, so that every screen also opens offline.
+  EXPO_NO_METRO_LAZY: '1',
+};
 
 /** This computer's address on the local network, for a phone to call. */
 function lanAddress(): string {
