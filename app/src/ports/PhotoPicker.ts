@@ -9,7 +9,7 @@ export interface PickedPhoto {
   sizeBytes: number | null;
 }
 
-export type PickResult =
+type PickResult =
   { status: 'picked'; photo: PickedPhoto } | { status: 'canceled' | 'denied' | 'unreadable' };
 
 export interface PhotoPicker {

@@ -21,7 +21,6 @@ export {
   boxAround,
   centreOf,
   enclosing,
-  itemAt,
   type Point,
   scaleToFit,
   type Size,

@@ -143,6 +143,7 @@ const styles = StyleSheet.create({
   wide: { flexDirection: 'row' },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   black: { backgroundColor: 'black' },
+  // No `will-change`: it spares browsers some drawing, but Chromium then leaves the picture soft.
   picture: { pointerEvents: 'none' },
   buttons: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
