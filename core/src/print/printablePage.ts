@@ -1,7 +1,7 @@
 import { html, type Html } from './html.ts';
 
 const BASE_CSS = `
-@page { margin: 0.45in }
+@page { margin: 0.4in }
 * { box-sizing: border-box; margin: 0; padding: 0 }
 body { font: 10pt/1.3 Helvetica, Arial, sans-serif; color: #111; overflow-wrap: break-word }
 h1 { font-size: 1.8em }
