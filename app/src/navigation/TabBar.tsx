@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -21,12 +22,17 @@ const ICONS: Record<string, Glyph> = {
   Forum: MessagesSquare,
 };
 
+/** Video takes the whole screen, and a stray tap on a tab would end a recording. */
+const FULL_SCREEN_ROUTES = new Set<string | undefined>(['VideoRecorder', 'VideoPlayer']);
+
 /** Below this height, as on a phone held sideways, labels go beside their icons. */
 const SHORT_SCREEN = 480;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const short = useWindowDimensions().height < SHORT_SCREEN;
+  const tab = state.routes[state.index];
+  if (tab && FULL_SCREEN_ROUTES.has(getFocusedRouteNameFromRoute(tab))) return null;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -3,8 +3,10 @@ import type { StaticParamList } from '@react-navigation/native';
 
 import { ForumStack, StudyStack, ToolsStack, VideosStack, WeatherStack } from './stacks.ts';
 import { TabBar } from './TabBar.tsx';
+import { tabsLayout } from './tabsLayout.tsx';
 
 export const Tabs = createBottomTabNavigator({
+  layout: tabsLayout,
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {

@@ -1,4 +1,4 @@
-import { finalize, from, NEVER, startWith, switchMap } from 'rxjs';
+import { concatWith, finalize, from, map, NEVER, noop } from 'rxjs';
 
 import type { Loadable } from './Loadable.ts';
 import { useLoadable } from './useLoadable.ts';
@@ -7,11 +7,14 @@ import { usePorts } from './usePorts.ts';
 /** An address for a stored file, good for as long as the component shows it. */
 export function useFileUri(path: string): Loadable<string> {
   const { files } = usePorts();
-  return useLoadable(
-    () =>
-      from(files.open(path)).pipe(
-        switchMap(({ uri, release }) => NEVER.pipe(startWith(uri), finalize(release))),
-      ),
-    path,
-  );
+  return useLoadable(() => {
+    const opening = files.open(path);
+    // The component may have gone by the time the file is open. A failure is reported below.
+    const release = (): void => void opening.then((file) => file.release(), noop);
+    return from(opening).pipe(
+      map(({ uri }) => uri),
+      concatWith(NEVER),
+      finalize(release),
+    );
+  }, path);
 }

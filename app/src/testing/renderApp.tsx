@@ -8,6 +8,7 @@ import { openStore } from '#store/openStore.ts';
 import { createManualLocation } from '../../../dev/standins/createManualLocation.ts';
 import { createSampleWeatherService } from '../../../dev/standins/createSampleWeatherService.ts';
 import { createNodeStorage } from '../../../dev/standins/createNodeStorage.ts';
+import { createManualCamera } from './createManualCamera.ts';
 import { createMemoryFiles } from './createMemoryFiles.ts';
 
 const stores = [];
@@ -19,9 +20,11 @@ afterEach(async () => {
 
 /** Starts the whole app at a link, on a real SQLite store that `seed` may fill first. */
 export async function renderApp(link, { ports: overrides = {}, seed = async (_store) => {} } = {}) {
+  const files = overrides.files ?? createMemoryFiles();
   const ports = {
+    camera: createManualCamera(files),
     clock: { now: () => Date.now() },
-    files: createMemoryFiles(),
+    files,
     location: createManualLocation(),
     network: { isOnline: () => true, subscribe: () => () => {} },
     sharing: { shareText: jest.fn(async () => {}), print: jest.fn(async () => {}) },

@@ -6,7 +6,7 @@ import type { Store } from '../Store.ts';
 
 export type VideoPorts = Pick<Ports, 'camera' | 'files'>;
 
-// `modules/video-backup-rules` names these folders too, to keep them out of a phone's backups.
+// `modules/video-backup-rules` names these folders too, to keep them out of iCloud backups.
 export const CLIPS = 'videos';
 export const THUMBNAILS = 'video-thumbnails';
 

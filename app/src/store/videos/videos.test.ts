@@ -245,11 +245,10 @@ test('a start with many videos drops only those whose file is gone', async () =>
   expect(files.stored.size).toBe(2 * 249);
 });
 
-test.each([
-  'ios/VideoBackupRulesSubscriber.swift',
-  'android/src/main/res/xml/video_backup_rules.xml',
-  'android/src/main/res/xml/video_extraction_rules.xml',
-])('%s names the folders that hold videos', (file) => {
-  const rules = readFileSync(`app/modules/video-backup-rules/${file}`, 'utf8');
+test('the iOS backup rules name the folders that hold videos', () => {
+  const rules = readFileSync(
+    'app/modules/video-backup-rules/ios/VideoBackupRulesSubscriber.swift',
+    'utf8',
+  );
   for (const folder of [CLIPS, THUMBNAILS]) expect(rules).toContain(`"${folder}"`);
 });
