@@ -57,7 +57,7 @@ export interface ComputedQuestion extends Asked {
   topic: string;
 }
 
-export interface EmergencyQuestion extends Asked {
+interface EmergencyQuestion extends Asked {
   kind: 'emergency';
   title: string;
 }

@@ -2,7 +2,7 @@ import type { Standard } from '../standards/index.ts';
 import { rightAnswer } from './answers.ts';
 import type { Answer, Oral, Question } from './Oral.ts';
 
-export interface Outcome extends Answer {
+interface Outcome extends Answer {
   question: Question;
   rightAnswer: string;
 }

@@ -8,7 +8,7 @@ export {
   UNANSWERED,
 } from './answers.ts';
 export { createOral } from './createOral.ts';
-export { debrief, type Outcome, type TaskResult } from './debrief.ts';
+export { debrief, type TaskResult } from './debrief.ts';
 export { debriefDocument } from './debriefDocument.ts';
 export type { Equipment } from './equipmentSchema.ts';
 export type { Checklist, Medical } from './examDay/checklistSchema.ts';
@@ -18,14 +18,5 @@ export {
   type ChecklistEntries,
   type ReviewedItem,
 } from './examDay/reviewChecklist.ts';
-export type {
-  Answer,
-  ComputedQuestion,
-  EmergencyQuestion,
-  Oral,
-  OralLength,
-  OralMaterial,
-  Question,
-  RecallQuestion,
-} from './Oral.ts';
+export type { Answer, ComputedQuestion, Oral, OralLength, OralMaterial, Question } from './Oral.ts';
 export { spoken } from './spoken.ts';

@@ -1,3 +1,4 @@
+import { UNANSWERED } from '@checkride/core/oral';
 import { seededRandom } from '@checkride/core/random';
 import { firstValueFrom } from 'rxjs';
 import { expect, test } from 'vitest';
@@ -34,6 +35,18 @@ test('spoken answers reach the review log, and the last answer records the attem
   expect(await all(store.attempts)).toMatchObject([
     { kind: 'oral', total: questions.length, missedIds: [questions[0].id] },
   ]);
+});
+
+test('giving up on the emergency reaches the review log too', async () => {
+  const store = await openTestStore();
+  await start(store);
+  const [{ questions }] = await orals(store);
+  const at = questions.findIndex(({ kind }) => kind === 'emergency');
+  for (let index = 0; index < at; index++) await answer(store, index, true);
+  await answerOral(store, at, UNANSWERED, material.cards);
+
+  const missed = (await all(store.reviews)).filter(({ correct }) => !correct);
+  expect(missed).toMatchObject([{ itemId: questions[at].id, kind: 'drill' }]);
 });
 
 test('a question is answered once, and not after the oral has ended', async () => {

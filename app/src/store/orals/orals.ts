@@ -3,6 +3,7 @@ import { dayOf } from '@checkride/core/calendar';
 import {
   answerQuestion,
   createOral,
+  UNANSWERED,
   type Answer,
   type Oral,
   type OralMaterial,
@@ -68,9 +69,12 @@ export async function answerOral(
 
   const { questions, answers } = answerQuestion(oral, answer, cards);
   await save(store, { ...oral, questions, answers, finished: answers.length === questions.length });
-  // The emergency drill logs its own review.
-  if (question.kind === 'recall') {
-    await recordReviews(store, [{ itemId: question.id, kind: 'recall', correct: answer.correct }]);
+
+  const review = { itemId: question.id, correct: answer.correct };
+  if (question.kind === 'recall') await recordReviews(store, [{ ...review, kind: 'recall' }]);
+  // An emergency that was flown has been logged by its drill.
+  if (question.kind === 'emergency' && answer === UNANSWERED) {
+    await recordReviews(store, [{ ...review, kind: 'drill' }]);
   }
 }
 

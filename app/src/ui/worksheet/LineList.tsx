@@ -5,6 +5,8 @@ import { Card } from '../Card.tsx';
 import { Stack } from '../Stack.tsx';
 import { Text } from '../Text.tsx';
 
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:°C|lb|in|ft|kt|gal|NM|SM|min)\b)/g;
+
 /** Labelled facts or lines of working, on one card. */
 export function LineList({ lines }: { lines: readonly Line[] }): ReactNode {
   return (
@@ -14,7 +16,7 @@ export function LineList({ lines }: { lines: readonly Line[] }): ReactNode {
           <Text variant="caption" tone="muted">
             {label}
           </Text>
-          <Text variant="small">{text}</Text>
+          <Text variant="small">{text.replace(SPACE_BEFORE_UNIT, '$1\u00a0')}</Text>
         </Stack>
       ))}
     </Card>

@@ -95,6 +95,7 @@ export function askFuelNeeded({ aircraft, scenario: { plan } }: Examination): Po
     working: [
       ...fuelWorking(aircraft, plan, leg),
       ...reserveWorking(plan),
+      { label: 'Rounding', text: 'Time and fuel are rounded up at each step' },
       {
         label: 'Whatever the trip',
         text: `The handbook forbids a takeoff with less than ${fuel.minTakeoffGal} gal`,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatNumber, readNumber } from '../../numbers/index.ts';
 
-export type FieldErrors<Draft> = Partial<Record<keyof Draft, string>>;
+type FieldErrors<Draft> = Partial<Record<keyof Draft, string>>;
 
 export type FormReading<Draft, Value> =
   | { ok: true; value: Value; errors?: undefined }

@@ -155,7 +155,7 @@ export function navLogWorksheet(
     assumptions: [
       climb.conditions,
       cruise.conditions,
-      'Altitudes are taken as pressure altitudes. The descent counts as cruise, and no fuel is bought on the way. Terrain, airspace and compass deviation are yours to add.',
+      'Time and fuel are rounded up, and speed down. Altitudes are taken as pressure altitudes. The descent counts as cruise, and no fuel is bought on the way. Terrain, airspace and compass deviation are yours to add.',
     ],
     sources,
   };

@@ -97,7 +97,10 @@ export function runwayWorksheet(
       ...distance.edges.map((text): Finding => ({ standing: 'caution', text })),
     ],
     working: [...working, { title: 'Distance', lines: distance.working }],
-    assumptions: [performance[operation].conditions, 'Book figures, with no safety margin added.'],
+    assumptions: [
+      performance[operation].conditions,
+      'Book figures, rounded against you, with no safety margin added.',
+    ],
     sources,
   };
 }

@@ -7,6 +7,7 @@ import { DateField } from '#ui/DateField.tsx';
 import { SourceNote } from '#ui/SourceNote.tsx';
 import { Stack } from '#ui/Stack.tsx';
 import { space, touch } from '#ui/theme/tokens.ts';
+import { useFontScale } from '#ui/theme/useFontScale.ts';
 import { FindingRow } from '#ui/worksheet/FindingRow.tsx';
 
 interface Props {
@@ -17,10 +18,12 @@ interface Props {
 
 export function ChecklistRow({ item, onTick, onDate }: Props): ReactNode {
   const { title, detail, source, validity, ticked, date, expiry } = item;
+  // Large text needs the indent's width for the date.
+  const indented = useFontScale() < 1.3;
   return (
     <View>
       <CheckRow label={title} detail={detail} checked={ticked} onChange={onTick} />
-      <Stack gap="sm" style={styles.below}>
+      <Stack gap="sm" style={[styles.below, indented && styles.indented]}>
         {validity && (
           <DateField
             label={validity.dateLabel}
@@ -38,5 +41,6 @@ export function ChecklistRow({ item, onTick, onDate }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  below: { paddingLeft: touch.minimum, paddingRight: space.md, paddingBottom: space.md },
+  below: { paddingHorizontal: space.md, paddingBottom: space.md },
+  indented: { paddingLeft: touch.minimum },
 });

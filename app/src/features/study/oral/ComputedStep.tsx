@@ -32,14 +32,22 @@ export function ComputedStep({ answer, onNext, ...step }: Props): ReactNode {
 
   const { question, heading } = step;
   return (
-    <Screen footer={<Button label="Next" size="answer" onPress={onNext} />}>
+    <Screen
+      footer={
+        <>
+          <Stack role="alert" aria-live="polite">
+            <FindingRow
+              standing={answer.correct ? 'good' : 'bad'}
+              text={answer.correct ? 'Right' : 'Not right'}
+              variant="question"
+            />
+          </Stack>
+          <Button label="Next" size="answer" onPress={onNext} />
+        </>
+      }
+    >
       {heading}
-      <Card role="alert" aria-live="polite">
-        <FindingRow
-          standing={answer.correct ? 'good' : 'bad'}
-          text={answer.correct ? 'Right' : 'Not right'}
-          variant="question"
-        />
+      <Card>
         <Stack gap="xs">
           <Text strong>{`The answer: ${rightAnswer(question.expected)}`}</Text>
           <Text variant="small" tone="muted">

@@ -1,4 +1,5 @@
 import { dayOf } from '@checkride/core/calendar';
+import type { StudyGoal } from '@checkride/core/goal';
 import {
   MEDICALS,
   reviewChecklist,
@@ -49,7 +50,7 @@ function Checklist({
   goal,
   entries,
 }: {
-  goal: Draft<typeof studyGoalSetting.fallback>;
+  goal: Draft<StudyGoal>;
   entries: Draft<ChecklistEntries>;
 }): ReactNode {
   const today = dayOf(useNow(HOUR));

@@ -31,7 +31,7 @@ export function RecallStep({ question, heading, onAnswer }: StepProps<'recall'>)
     <Screen
       // The marks wait, disabled, in their own place: a double tap must not mark an unseen answer.
       footer={
-        <Row>
+        <Row wrap>
           <Button
             label={ticked.length === 0 ? 'Missed it' : 'Only part'}
             icon={X}

@@ -27,6 +27,7 @@ import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
+import { useFontScale } from '#ui/theme/useFontScale.ts';
 import { useToast } from '#ui/toast/useToast.ts';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
@@ -75,6 +76,7 @@ function Overview({ trip }: { trip: Trip }): ReactNode {
   const { sharing } = usePorts();
   const store = useStore();
   const toast = useToast();
+  const hasRoomForIcons = useFontScale() < 1.5;
   const parts = PARTS.map((part) => ({ ...part, sheet: part.work(trip).value?.sheet }));
   const started = parts.some(({ sheet }) => sheet);
 
@@ -109,7 +111,7 @@ function Overview({ trip }: { trip: Trip }): ReactNode {
         {parts.map(({ screen, icon, title, purpose, sheet }) => (
           <Card key={screen} onPress={() => navigation.navigate(screen)}>
             <Row gap="md">
-              <IconTile icon={icon} />
+              {hasRoomForIcons && <IconTile icon={icon} />}
               <Stack gap="none" grow>
                 <Text strong>{title}</Text>
                 {sheet ? (
