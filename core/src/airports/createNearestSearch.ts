@@ -2,12 +2,12 @@ import { distanceNm, type Position } from '../geo/index.ts';
 import type { NauticalMiles } from '../units/index.ts';
 import type { Airport } from './Airport.ts';
 
-export interface NearbyAirport {
+interface NearbyAirport {
   airport: Airport;
   distanceNm: NauticalMiles;
 }
 
-export interface NearestOptions {
+interface NearestOptions {
   /** One unless given. */
   count?: number;
   accepts?: (airport: Airport) => boolean;

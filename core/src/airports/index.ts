@@ -11,5 +11,4 @@ export {
   MAX_QUERY_LENGTH,
   type AirportDirectory,
 } from './createAirportDirectory.ts';
-export type { NearbyAirport } from './createNearestSearch.ts';
 export { isPaved, runwayEnds, trueHeadingOfIdent, type RunwayEnd } from './runways.ts';

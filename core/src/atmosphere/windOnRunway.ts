@@ -11,7 +11,7 @@ export interface Wind {
   windRange?: readonly [from: number, to: number] | null;
 }
 
-export interface WindComponents {
+interface WindComponents {
   /** Negative for a tailwind. */
   headwindKt: number;
   /** Never negative: `crosswindFrom` has the side. */

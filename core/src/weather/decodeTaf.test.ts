@@ -129,16 +129,16 @@ test.each([
   [`${FINE} FM122000 27008KT 1SM OVC005`, '12T13', 'VFR.', false],
   [`${FINE} FM122000 27008KT 1SM OVC005`, '12T15', 'IFR from 20:00Z.', true],
   [`${FINE} PROB30 1212/1216 4SM`, '12T13', 'MVFR possible now.', true],
-  [`${FINE} TEMPO 1215/1217 TS`, '12T13', 'VFR; thunderstorm possible from 15:00Z.', true],
+  [`${FINE} TEMPO 1215/1217 TS`, '12T13', 'VFR.\nThunderstorm possible from 15:00Z.', true],
   [
     `${FINE} FM121500 27030KT P6SM SKC`,
     '12T13',
-    'VFR; wind to 30 kt (over the recommended 22 kt) from 15:00Z.',
+    'VFR.\nWind to 30 kt (over the recommended 22 kt) from 15:00Z.',
     true,
   ],
-  [FINE, '13T10', 'VFR; the forecast ends at 12:00Z.', true],
+  [FINE, '13T10', 'VFR.\nThe forecast ends at 12:00Z.', true],
   [FINE, '13T12', 'No forecast covers this time.', true],
-])('looking ahead in %j at %s: %s', (body, hour, text, concern) => {
+])('looking ahead in %j at %s: %j', (body, hour, text, concern) => {
   const now = Date.parse(`2027-03-${hour}:00Z`);
   expect(weighForecast(forecastTimeline(decode(body)), now, 22)).toEqual({ text, concern });
 });

@@ -14,7 +14,7 @@ export {
   describeWind,
   formatFeet,
 } from './describeConditions.ts';
-export { explainReport, type ExplainedGroup } from './explain/explainReport.ts';
+export { explainReport } from './explain/explainReport.ts';
 export { FLIGHT_CATEGORIES, type FlightCategory } from './flightCategory.ts';
 export { forecastTimeline, type TimelineEntry, type TimelineSpan } from './forecastTimeline.ts';
 export { formatAge, formatReportTime, freshnessOf } from './freshness.ts';

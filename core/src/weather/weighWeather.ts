@@ -1,6 +1,6 @@
 import { formatZulu, HOUR } from '../time/index.ts';
 import type { Conditions } from './Conditions.ts';
-import { describeCeiling, describeVisibility } from './describeConditions.ts';
+import { capitalise, describeCeiling, describeVisibility } from './describeConditions.ts';
 import { worstCategory } from './flightCategory.ts';
 import type { TimelineEntry } from './forecastTimeline.ts';
 import { formatComponent, type EndWind } from './runwayWinds.ts';
@@ -70,9 +70,12 @@ export function weighForecast(
   const facts = [
     worst ? `${category ?? 'Category unknown'} ${when(worst)}` : 'VFR',
     ...hazards.values(),
-    endsAt < horizon && `the forecast ends at ${formatZulu(endsAt)}`,
-  ].filter(Boolean);
-  return { text: `${facts.join('; ')}.`, concern: category !== 'VFR' || facts.length > 1 };
+    ...(endsAt < horizon ? [`the forecast ends at ${formatZulu(endsAt)}`] : []),
+  ];
+  return {
+    text: facts.map((fact) => `${capitalise(fact)}.`).join('\n'),
+    concern: category !== 'VFR' || facts.length > 1,
+  };
 }
 
 export function weighCrosswind(winds: readonly EndWind[], demonstratedKt: number): Finding {

@@ -48,9 +48,13 @@ test('a field without a station shows the nearest report and its distance', asyn
 });
 
 test('the cache shows while a refresh is under way', async () => {
-  await open('/weather/KPAO', { weather: answering(new Promise(() => {})) }, cachePaloAlto);
+  const slow = Promise.withResolvers();
+  await open('/weather/KPAO', { weather: answering(slow.promise) }, cachePaloAlto);
   expect(await screen.findByText('340° true at 11 kt, gusts 17')).toBeOnTheScreen();
   expect(screen.getByLabelText('Refreshing')).toBeOnTheScreen();
+
+  slow.resolve({ outcome: 'unreachable' });
+  expect(await screen.findByText('No connection — data from 18:05Z')).toBeOnTheScreen();
 });
 
 test('a server error falls back to the cache, and pulling down tries again', async () => {

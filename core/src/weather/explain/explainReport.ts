@@ -4,7 +4,7 @@ import { REMARK_RULES } from './remarkRules.ts';
 import type { Explanation, Rule } from './Rule.ts';
 import { STRUCTURE_RULES } from './structureRules.ts';
 
-export interface ExplainedGroup {
+interface ExplainedGroup {
   /** Exactly as in the report. Joined by spaces, the groups make up all of it. */
   text: string;
   /** Null for free text and local codes. */

@@ -1,4 +1,3 @@
-import { formatFeet } from '../describeConditions.ts';
 import {
   celsius,
   clockTime,
