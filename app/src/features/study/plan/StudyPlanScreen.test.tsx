@@ -3,7 +3,9 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { aircraftCards } from '#catalog/aircraftDecks.ts';
 import { reminders } from '#device/native/reminders.ts';
+import { recordAttempt } from '#store/attempts/recordAttempt.ts';
 import { recordReviews } from '#store/reviews/recordReviews.ts';
 import { loadStudyPlan, saveStudyPlan } from '#store/reviews/studyPlan.ts';
 import { renderApp } from '#testing/renderApp.tsx';
@@ -91,6 +93,17 @@ test('finishing the day’s run drops its reminder, and shows in Readiness', asy
   expect(await screen.findByText('Expected recall on Jan 9, 2027')).toBeOnTheScreen();
   expect(screen.getByText('Weakest cards')).toBeOnTheScreen();
   await waitFor(() => expect(titles()).toEqual(['Checkride tomorrow']));
+});
+
+test('Readiness lists past quizzes, which open their results', async () => {
+  const quiz = { kind: 'quiz', subject: '', categoryIds: ['limitations'], total: 5, startedAt: 0 };
+  const { id, question } = aircraftCards[0];
+  await renderApp('/study/readiness', {
+    seed: (store) => recordAttempt(store, { ...quiz, correct: 4, missedIds: [id] }),
+  });
+  await press(/4 of 5 right.*80%/);
+
+  expect(await screen.findByText(question)).toBeOnTheScreen();
 });
 
 test('two replacements at once leave only the second', async () => {
