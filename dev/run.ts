@@ -16,8 +16,8 @@ const EXPO_DEFAULTS = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
-  // One bundle, so that every screen also opens offline.
-  EXPO_NO_METRO_LAZY: '1',
+  // The root's tsconfig.json covers this folder, and Expo would write a second one.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
 /** This computer's address on the local network, for a phone to call. */

@@ -19,6 +19,8 @@ export async function startDevServer(host: string, webAppUrl: string): Promise<R
   await createDatabaseIfMissing(databaseUrl);
   const inbox = await startInbox(({ to, subject }) => console.log(`\nMail to ${to}: ${subject}\n`));
   const settings = readSettings({
+    // Not 3000, which another project's server often holds.
+    PORT: '3162',
     LOG_LEVEL: 'warn',
     AUTH_SECRET: await readOrCreateSecret(),
     ...process.env,

@@ -9,7 +9,7 @@ const PROBLEMS = {
   'stale-session': [403, 'Confirm that it is you with a new code first.'],
   'profile-needed': [403, 'Choose a display name before you post.'],
   'terms-needed': [403, 'Accept the forum terms before you post.'],
-  banned: [403, 'A moderator has banned this account from posting and reporting.'],
+  banned: [403, 'A moderator has banned this account, so it can only read.'],
   forbidden: [403, 'You are not allowed to do that.'],
   'not-found': [404, 'That is no longer here.'],
   closed: [409, 'This thread is closed to replies.'],

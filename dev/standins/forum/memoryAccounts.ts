@@ -97,6 +97,7 @@ export function memoryAccounts(
     },
     refresh: (_input, { member }) => toAccount(member),
     updateProfile(profile, { member }) {
+      if (member.isBanned) throw new Refusal('banned');
       assertClean({ displayName: profile.displayName });
       member.profile = profile;
       memory.announce(member);

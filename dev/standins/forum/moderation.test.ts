@@ -79,6 +79,8 @@ describe.each([
     await eventually(() => expect(live.events).toContainEqual({ type: 'account' }));
     await expect(troll.say(thread)).rejects.toThrow('banned');
     expect((await refusal(report(troll, thread))).code).toBe('banned');
+    const renaming = troll.auth.updateProfile({ displayName: 'Unfair', certificate: 'cfi' });
+    expect((await refusal(renaming)).code).toBe('banned');
     await ok(troll.forum.readThread({ threadId: thread.id }));
     expect((await ok(moderator.forum.listBanned({}))).members).toMatchObject([{ id: troll.id }]);
 

@@ -27,6 +27,8 @@ export function accountHandlers({
     },
 
     async updateProfile({ displayName, certificate }, { memberId }) {
+      // The name shows on earlier messages, so changing it would be a way to go on posting.
+      if ((await readAccount(db, memberId)).isBanned) throw new Refusal('banned');
       assertClean({ displayName });
       await db
         .updateTable('user')

@@ -1,5 +1,7 @@
 import pg from 'pg';
 
+import { connectionOptions } from './openDatabase.ts';
+
 const RECONNECT_MS = 500;
 
 /**
@@ -12,11 +14,7 @@ export function listen(url: string, channel: string, wake: () => void): () => Pr
   let isStopped = false;
 
   function connect(): void {
-    const next = new pg.Client({
-      connectionString: url,
-      connectionTimeoutMillis: 5000,
-      keepAlive: true,
-    });
+    const next = new pg.Client(connectionOptions(url));
     client = next;
     next.on('notification', wake);
     next.on('error', () => void next.end());

@@ -3,14 +3,17 @@ import pg from 'pg';
 
 import type { Database } from './Database.ts';
 
-const CONNECT_TIMEOUT_MS = 5000;
+export function connectionOptions(url: string): pg.ClientConfig {
+  return {
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+}
 
 export function openDatabase(url: string): Database {
-  const pool = new pg.Pool({
-    connectionString: url,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
-  });
+  const pool = new pg.Pool(connectionOptions(url));
   // A killed connection emits 'error' on the pool when idle and on the client when checked out,
   // and Node exits on either if nobody listens. The query in flight rejects by itself.
   const ignore = (): void => undefined;

@@ -4,6 +4,7 @@ import { usePorts } from '#ports/usePorts.ts';
 import { Button } from '#ui/Button.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Spinner } from '#ui/Spinner.tsx';
+import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { ProfileForm } from '../account/ProfileForm.tsx';
 import { Intro } from '../parts/Intro.tsx';
@@ -20,6 +21,7 @@ interface Props {
 /** Signs the member in where they are, so that a link or a draft is still there afterwards. */
 export function MembersOnly({ withoutProfile, children }: Props): ReactNode {
   const { auth } = usePorts();
+  const navigation = useAppNavigation();
   const state = useAuthState();
 
   if (state.status === 'loading') {
@@ -37,6 +39,12 @@ export function MembersOnly({ withoutProfile, children }: Props): ReactNode {
         submitLabel="Join the forum"
       >
         <Button label="Sign out" variant="plain" onPress={() => void auth.signOut()} />
+        <Button
+          label="Delete account"
+          variant="plain"
+          tone="danger"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ProfileForm>
     );
   }
