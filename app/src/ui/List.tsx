@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Activity, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from './theme/tokens.ts';
 
@@ -10,14 +11,18 @@ const Gap = (): ReactNode => <View style={styles.gap} />;
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
+  // In a browser a covered screen's rows measure zero, and FlashList would draw all of them.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      contentContainerStyle={styles.content}
-      ItemSeparatorComponent={Gap}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...props}
-    />
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <FlashList
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={Gap}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
+    </Activity>
   );
 }
 
