@@ -3,13 +3,19 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import type { PlayerProps } from '#ports/Camera.ts';
 
 import { fillParent } from './fillParent.ts';
-import { findDuration } from './videoElement.ts';
+import { findDuration, unload } from './videoElement.ts';
 
 /** A browser may refuse to play before the first tap. Its own Play button is then there. */
 const leaveToControls = (): void => undefined;
 
 export function Player({ uri, label, autoPlay, inView, onFault }: PlayerProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null);
+  useEffect(() => {
+    const element = video.current;
+    if (!element) return;
+    element.src = uri;
+    return () => unload(element);
+  }, [uri]);
   useEffect(() => {
     if (!inView) video.current?.pause();
   }, [inView]);
@@ -22,7 +28,6 @@ export function Player({ uri, label, autoPlay, inView, onFault }: PlayerProps): 
   return (
     <video
       ref={video}
-      src={uri}
       aria-label={label}
       controls
       // Share downloads the file under its title; the browser's own button would not.

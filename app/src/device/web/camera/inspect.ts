@@ -1,7 +1,7 @@
 import type { ClipFacts } from '#ports/Camera.ts';
 
 import { thumbnail } from '../../thumbnail.ts';
-import { findDuration, seek, until } from './videoElement.ts';
+import { findDuration, seek, unload, until } from './videoElement.ts';
 
 export async function inspect(uri: string): Promise<ClipFacts> {
   const video = document.createElement('video');
@@ -12,9 +12,7 @@ export async function inspect(uri: string): Promise<ClipFacts> {
     await seek(video, thumbnail.timeIn(durationSec));
     return { durationSec, thumbnailUri: picture(video) };
   } finally {
-    // This is how a page gives a decoder back.
-    video.removeAttribute('src');
-    video.load();
+    unload(video);
   }
 }
 

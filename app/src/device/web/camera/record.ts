@@ -5,7 +5,7 @@ import type { Take } from '#ports/Camera.ts';
 
 import { openAppender } from './openAppender.ts';
 
-/** Best first. Players find the length of a streamed MP4 and seek in it; a streamed WebM has none. */
+/** Best first. MP4 can be indexed as it is written, and plays on more devices than WebM. */
 const MP4_TYPES = ['video/mp4;codecs=avc1,mp4a.40.2', 'video/mp4;codecs=avc1,opus', 'video/mp4'];
 
 const OPTIONS = {

@@ -9,6 +9,12 @@ export async function until(video: HTMLVideoElement, event: string): Promise<voi
   if (video.error) throw new Error(video.error.message);
 }
 
+/** Gives back the decoder, and stops reading the file. */
+export function unload(video: HTMLVideoElement): void {
+  video.removeAttribute('src');
+  video.load();
+}
+
 export async function seek(video: HTMLVideoElement, seconds: number): Promise<void> {
   video.currentTime = seconds;
   await until(video, 'seeked');

@@ -21,6 +21,7 @@ import { Loaded } from '#ui/Loaded.tsx';
 import { Stack } from '#ui/Stack.tsx';
 import { column, space, touch } from '#ui/theme/tokens.ts';
 import { useTheme } from '#ui/theme/useTheme.ts';
+import { ToastHost } from '#ui/toast/ToastHost.tsx';
 import { useLandscape } from '#ui/useLandscape.ts';
 import { useScreenAwake } from '#ui/useScreenAwake.ts';
 
@@ -92,6 +93,8 @@ export function Viewfinder({ category, onRetry }: Props): ReactNode {
           {phase === 'recording' && <Elapsed />}
           {storage && storage !== 'ample' && <Banner {...STORAGE_WARNINGS[storage]} />}
         </Stack>
+        {/* At the foot of the screen, a toast would cover the shutter. */}
+        {focused && <ToastHost />}
       </View>
       <View style={[styles.controls, !landscape && styles.sideways]}>
         <View style={styles.slot} />
