@@ -8,23 +8,23 @@ import {
 } from '@checkride/core/study';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Shuffle from 'lucide-react-native/icons/shuffle';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { Chip } from '#ui/Chip.tsx';
 import { IconButton } from '#ui/IconButton.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Row } from '#ui/Stack.tsx';
+import { useFontScale } from '#ui/theme/useFontScale.ts';
 import { useKeys } from '#ui/useKeys.ts';
 
 import { Flashcard } from '../flashcard/Flashcard.tsx';
 import { KeyHints } from '../flashcard/KeyHints.tsx';
 import { MarkButtons } from '../flashcard/MarkButtons.tsx';
-import { MARKS } from '../flashcard/marks.ts';
 import { Position } from '../flashcard/Position.tsx';
 import { Swipeable } from '../flashcard/Swipeable.tsx';
 import { DeckEnd } from './DeckEnd.tsx';
+import { DeckToggles } from './DeckToggles.tsx';
 import { useDeckRun } from './useDeckRun.ts';
 
 interface Props {
@@ -36,7 +36,8 @@ interface Props {
 
 const KEY_HINTS = ['Space flips', '← → move', '1 Review', '2 Known', 'Z undoes'];
 
-const newSeed = () => Math.floor(Math.random() * 2 ** 31);
+/** On a shorter screen, or with larger text, the toggles give their row up to the card. */
+const ROOMY_HEIGHT = 660;
 
 export function DeckPlayer({ cards, statuses, startAt = DECK_START, onMove }: Props): ReactNode {
   const { run, freshMark, flip, step, restart, mark, canUndo, undo } = useDeckRun(
@@ -54,6 +55,9 @@ export function DeckPlayer({ cards, statuses, startAt = DECK_START, onMove }: Pr
     () => reportMove({ cardId, reviewOnly, shuffleSeed }),
     [cardId, reviewOnly, shuffleSeed],
   );
+
+  const options = { reviewOnly, shuffleSeed };
+  const cramped = useWindowDimensions().height < ROOMY_HEIGHT * useFontScale();
 
   const footer = (
     <>
@@ -78,8 +82,9 @@ export function DeckPlayer({ cards, statuses, startAt = DECK_START, onMove }: Pr
 
   return (
     <Screen layout="fill" footer={footer}>
-      <Row>
+      <Row gap="xs">
         <Position label="Position in the deck" index={run.index} total={run.cards.length} />
+        {cramped && <DeckToggles {...options} iconsOnly onChange={restart} />}
         <IconButton icon={Undo2} label="Undo last mark" disabled={!canUndo} onPress={undo} />
       </Row>
       <Swipeable position={run.index} onSwipe={step}>
@@ -93,22 +98,7 @@ export function DeckPlayer({ cards, statuses, startAt = DECK_START, onMove }: Pr
           />
         )}
       </Swipeable>
-      <Row wrap>
-        <Chip
-          label="Shuffle"
-          icon={Shuffle}
-          grow
-          selected={shuffleSeed !== null}
-          onPress={() => restart({ shuffleSeed: shuffleSeed === null ? newSeed() : null })}
-        />
-        <Chip
-          label="Review only"
-          icon={MARKS.review.icon}
-          grow
-          selected={reviewOnly}
-          onPress={() => restart({ reviewOnly: !reviewOnly })}
-        />
-      </Row>
+      {!cramped && <DeckToggles {...options} onChange={restart} />}
     </Screen>
   );
 }

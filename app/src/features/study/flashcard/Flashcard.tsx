@@ -1,5 +1,5 @@
 import type { Card, CardStatus } from '@checkride/core/study';
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { Animated, Pressable, ScrollView } from 'react-native';
 
 import { Badge } from '#ui/Badge.tsx';
@@ -8,7 +8,7 @@ import { SourceNote } from '#ui/SourceNote.tsx';
 import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { makeStyles } from '#ui/theme/makeStyles.ts';
-import { radius, space } from '#ui/theme/tokens.ts';
+import { radius, space, typeScale } from '#ui/theme/tokens.ts';
 import { useKeys } from '#ui/useKeys.ts';
 
 import { MARKS } from './marks.ts';
@@ -24,11 +24,13 @@ interface Props {
 /** A card that a tap or the space bar turns over. It fills its parent, and scrolls if it must. */
 export function Flashcard({ card, status = 'new', revealed, onFlip }: Props): ReactNode {
   const styles = useStyles();
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const [turn, settle] = useSettle();
   const rotateY = turn.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '60deg'] });
 
   // The new side shows at once and swings into place, so the animation never delays the answer.
   function flip(): void {
+    scroller.current?.scrollTo({ y: 0, animated: false });
     settle(revealed ? 1 : -1);
     onFlip();
   }
@@ -36,7 +38,12 @@ export function Flashcard({ card, status = 'new', revealed, onFlip }: Props): Re
 
   return (
     <Animated.View style={[styles.card, { transform: [{ perspective: 1600 }, { rotateY }] }]}>
-      <ScrollView key={card.id} alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+      <ScrollView
+        key={card.id}
+        ref={scroller}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.fill}
+      >
         <Pressable
           role="button"
           testID="flashcard"
@@ -59,7 +66,10 @@ export function Flashcard({ card, status = 'new', revealed, onFlip }: Props): Re
 }
 
 /** The most characters that each size of type holds well on a phone. */
-const FITS = { readout: 10, title: 40, question: 160 };
+const FITS = { readout: 9, title: 40, question: 160 };
+
+/** Enlarged type stops here, so that a figure and its unit still share a line. */
+const MAX_FONT_SIZE = typeScale.readout.fontSize;
 
 function Front({ card: { question } }: { card: Card }): ReactNode {
   const styles = useStyles();
@@ -71,7 +81,7 @@ function Front({ card: { question } }: { card: Card }): ReactNode {
           variant={short ? 'question' : 'body'}
           strong
           center={short}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={short ? 1.6 : undefined}
         >
           {question}
         </Text>
@@ -92,17 +102,21 @@ function answerVariant(answer: string) {
 function Back({ card: { question, answer, why, source } }: { card: Card }): ReactNode {
   const styles = useStyles();
   const variant = answerVariant(answer);
+  // A long or enlarged question would push the answer out of view.
+  const repeatsQuestion = useFontScale() < 1.5 && question.length <= FITS.question;
   return (
     <>
       <Stack style={styles.middle}>
-        <Text variant="small" tone="muted" center>
-          {question}
-        </Text>
+        {repeatsQuestion && (
+          <Text variant="small" tone="muted" center>
+            {question}
+          </Text>
+        )}
         <Text
           variant={variant}
           tone="action"
           center={variant !== 'body'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_FONT_SIZE / typeScale[variant].fontSize}
         >
           {answer}
         </Text>

@@ -38,7 +38,7 @@ export function MarkButtons({ status, disabled, onMark }: Props): ReactNode {
             style={[styles.button, { borderColor: colors[tone], backgroundColor: colors[fill] }]}
           >
             <Icon icon={icon} tone={ink} size={18} />
-            <Text variant="small" strong tone={ink} maxFontSizeMultiplier={1.4}>
+            <Text variant="small" strong tone={ink} maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
           </Touchable>

@@ -16,7 +16,7 @@ export function Position({ label, index, total }: Props): ReactNode {
   const reached = Math.min(index + 1, total);
   return (
     <Row gap="md" style={styles.row}>
-      <Text mono aria-live="polite">{`${reached}/${total}`}</Text>
+      <Text mono aria-live="polite" maxFontSizeMultiplier={1.4}>{`${reached}/${total}`}</Text>
       <Stack grow>
         <ProgressBar label={label} value={total === 0 ? 0 : reached / total} />
       </Stack>

@@ -16,7 +16,7 @@ export function useSettle(): [offset: Animated.Value, settle: (from?: number) =>
     Animated.timing(offset, {
       toValue: 0,
       duration: DURATION_MS,
-      easing: Easing.out(Easing.cubic),
+      easing: Easing.out(Easing.poly(3)),
       useNativeDriver: Platform.OS !== 'web',
     }).start();
   }

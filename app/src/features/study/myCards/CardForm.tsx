@@ -77,12 +77,19 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
           variant="outlined"
           tone="danger"
           grow
+          disabled={done}
           onPress={() => remove.run(card.id)}
         />
       ) : (
-        <Button label="Save, add another" variant="outlined" grow onPress={() => save.run(true)} />
+        <Button
+          label="Save, add another"
+          variant="outlined"
+          grow
+          disabled={done}
+          onPress={() => save.run(true)}
+        />
       )}
-      <Button label="Save" grow onPress={() => save.run(false)} />
+      <Button label="Save" grow disabled={done} onPress={() => save.run(false)} />
     </Row>
   );
 

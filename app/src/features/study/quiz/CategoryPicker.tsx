@@ -9,6 +9,7 @@ import { List } from '#ui/List.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
 import { Row } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
+import { useFontScale } from '#ui/theme/useFontScale.ts';
 
 import { countCards } from '../flashcard/countCards.ts';
 
@@ -27,6 +28,7 @@ interface Props {
 }
 
 export function CategoryPicker({ sources, selected, onChange }: Props): ReactNode {
+  const largeText = useFontScale() > 1.3;
   const items = SHELVES.flatMap(([id, name]): Item[] =>
     sources[id].length > 0 ? [{ id, name, members: sources[id] }, ...sources[id]] : [],
   );
@@ -54,14 +56,18 @@ export function CategoryPicker({ sources, selected, onChange }: Props): ReactNod
         </Row>
       );
     }
+    const count = countCards(item.size);
     return (
       <ListGroup>
         <CheckRow
           label={item.name}
+          detail={largeText ? count : undefined}
           trailing={
-            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
-              {countCards(item.size)}
-            </Text>
+            !largeText && (
+              <Text variant="caption" tone="muted">
+                {count}
+              </Text>
+            )
           }
           checked={selected.includes(item)}
           onChange={(on) => select([item], on)}

@@ -33,6 +33,8 @@ export function QuizPlayer({ quiz: { questions, ...quiz } }: { quiz: Quiz }): Re
   const animated = !useReducedMotion();
   const [startedAt] = useState(store.now);
   const [run, setRun] = useState(() => startQuiz(questions));
+  // The screen still takes taps while it slides away.
+  const [saved, setSaved] = useState(false);
 
   const question = questions[run.index];
   const chosen = run.chosen[run.index];
@@ -52,11 +54,12 @@ export function QuizPlayer({ quiz: { questions, ...quiz } }: { quiz: Quiz }): Re
       ...scoreOf(run),
       startedAt,
     });
+    setSaved(true);
     navigation.replace('QuizResult', { attemptId: id });
   }, 'The result could not be saved. Try again.');
 
   function goOn(): void {
-    if (chosen === undefined) return;
+    if (chosen === undefined || saved) return;
     if (isLast) return finish.run();
     setRun(nextQuestion);
     scroller.current?.scrollTo({ y: 0, animated: false });
