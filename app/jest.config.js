@@ -10,6 +10,10 @@ const untranspiled = [
   'lucide-react-native',
   'metar-taf-parser',
   'ts-fsrs',
+  'htmlparser2',
+  'entities',
+  'dom',
+  'fflate',
   '@open-spaced-repetition',
 ];
 

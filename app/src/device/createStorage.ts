@@ -3,19 +3,14 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { Storage } from '#ports/Storage.ts';
 
+import { toSqlDatabase } from './toSqlDatabase.ts';
+
 export function createStorage(
   open: (name: string) => Promise<SQLiteDatabase>,
   isWaiting: () => boolean = () => false,
 ): Storage {
   return {
-    async open() {
-      const database = await open('checkride.db');
-      return {
-        exec: (sql) => database.execAsync(sql),
-        all: (sql, params) => database.getAllAsync(sql, params),
-        close: () => database.closeAsync(),
-      };
-    },
+    open: async () => toSqlDatabase(await open('checkride.db')),
     isWaiting,
     hash: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     newId: randomUUID,

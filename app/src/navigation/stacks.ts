@@ -8,6 +8,7 @@ import { mockOralScreens } from './screens/mockOralScreens.ts';
 import { planScreens } from './screens/planScreens.ts';
 import { settingsScreens } from './screens/settingsScreens.ts';
 import { toolScreens } from './screens/toolScreens.ts';
+import { transferScreens } from './screens/transferScreens.ts';
 import { tripScreens } from './screens/tripScreens.ts';
 import { videoScreens } from './screens/videoScreens.ts';
 import { weatherScreens } from './screens/weatherScreens.ts';
@@ -22,6 +23,7 @@ export const StudyStack = createNativeStackNavigator({
     ...planScreens,
     ...mockOralScreens,
     ...settingsScreens,
+    ...transferScreens,
   },
 });
 

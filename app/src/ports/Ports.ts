@@ -1,6 +1,7 @@
 import type { AuthService } from './AuthService.ts';
 import type { Camera } from './Camera.ts';
 import type { Clock } from './Clock.ts';
+import type { Documents } from './Documents.ts';
 import type { Files } from './Files.ts';
 import type { ForumService } from './ForumService.ts';
 import type { LocationService } from './LocationService.ts';
@@ -18,6 +19,7 @@ export interface Ports {
   auth: AuthService;
   camera: Camera;
   clock: Clock;
+  documents: Documents;
   files: Files;
   forum: ForumService;
   location: LocationService;

@@ -14,6 +14,8 @@ export type Collections = {
 export interface Store extends Collections {
   now: () => number;
   newId: () => string;
+  /** SHA-256, in hexadecimal. */
+  hash: (text: string) => Promise<string>;
   /** Erases deleted records, which RxDB only marks. */
   purge: () => Promise<void>;
   close: () => Promise<void>;

@@ -1,8 +1,6 @@
 import { seededRandom } from '@checkride/core/random';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { checkSchema } from 'rxdb/plugins/dev-mode';
@@ -14,12 +12,7 @@ import { openStore } from './openStore.ts';
 import { readSetting, writeSetting } from './settings/setting.ts';
 import { themeSetting } from './settings/themeSetting.ts';
 import { openTestStore } from './testing/openTestStore.ts';
-
-async function temporaryFile() {
-  const folder = await mkdtemp(path.join(tmpdir(), 'checkride-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  return path.join(folder, 'store.db');
-}
+import { temporaryFile } from './testing/temporaryFile.ts';
 
 /** A storage whose statements fail while `fault.on` is set. */
 function faultyStorage(file, fault) {

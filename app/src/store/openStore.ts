@@ -51,7 +51,7 @@ async function connect({ storage, clock }: StorePorts): Promise<Store> {
     const purge = async (): Promise<void> => {
       for (const collection of Object.values(added)) await collection.storageInstance.cleanup(0);
     };
-    return { ...added, now: clock.now, newId: storage.newId, purge, close };
+    return { ...added, now: clock.now, newId: storage.newId, hash: storage.hash, purge, close };
   } catch (error) {
     await close();
     throw error;

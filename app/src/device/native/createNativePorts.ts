@@ -11,6 +11,7 @@ import { photoPicker } from '../photoPicker.ts';
 import { speech } from '../speech.ts';
 import { camera } from './camera/camera.ts';
 import { createLocationService } from './createLocationService.ts';
+import { documents } from './documents.ts';
 import { files } from './files.ts';
 import { openDatabase } from './openDatabase.ts';
 import { reminders } from './reminders.ts';
@@ -23,6 +24,7 @@ export function createNativePorts(): Ports {
     ...createForumServices({ serverUrl, secrets: secretStore }),
     camera,
     clock: { now: () => Date.now() },
+    documents,
     files,
     location: createLocationService(),
     network: createNetwork(),

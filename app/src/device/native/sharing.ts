@@ -1,17 +1,11 @@
-import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 
 import type { Sharing } from '#ports/Sharing.ts';
 
-import { safeFileName } from '../safeFileName.ts';
+import { documents } from './documents.ts';
 
 export const sharing: Sharing = {
-  async shareText({ name, mimeType, text }) {
-    const file = new File(Paths.cache, safeFileName(name));
-    await file.write(text);
-    await shareAsync(file.uri, { mimeType });
-  },
+  shareText: ({ text, ...file }) => documents.save(file, [text]),
 
   async print(html) {
     try {

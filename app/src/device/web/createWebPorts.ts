@@ -8,6 +8,7 @@ import { photoPicker } from '../photoPicker.ts';
 import { speech } from '../speech.ts';
 import { camera } from './camera/camera.ts';
 import { createLocationService } from './createLocationService.ts';
+import { documents } from './documents.ts';
 import { files } from './files.ts';
 import { isWaitingForLock, openDatabase } from './openDatabase.ts';
 import { reminders } from './reminders.ts';
@@ -19,6 +20,7 @@ export function createWebPorts(serverUrl: string = window.location.origin): Port
     ...createForumServices({ serverUrl, secrets: secretStore }),
     camera,
     clock: { now: () => Date.now() },
+    documents,
     files,
     location: createLocationService(),
     network: createNetwork(),

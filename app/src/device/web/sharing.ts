@@ -1,12 +1,9 @@
 import type { Sharing } from '#ports/Sharing.ts';
 
-import { download } from './download.ts';
+import { documents } from './documents.ts';
 
 export const sharing: Sharing = {
-  shareText({ name, mimeType, text }) {
-    download(new Blob([text], { type: mimeType }), name);
-    return Promise.resolve();
-  },
+  shareText: ({ text, ...file }) => documents.save(file, [text]),
 
   // expo-print would print the app's own page here, so the document gets a frame of its own.
   print: (html) =>

@@ -15,6 +15,14 @@ async function requireCategory(store: Store, id: string): Promise<void> {
   if (!(await store.categories.findOne(id).exec())) throw new Error('The category was deleted');
 }
 
+/** Cards are listed by `createdAt`, so each must come later than the one before. */
+export async function nextCardTime(store: Store, categoryId: string): Promise<number> {
+  const last = await store.cards
+    .findOne({ selector: { categoryId }, sort: [{ createdAt: 'desc' }] })
+    .exec();
+  return Math.max(store.now(), (last?.createdAt ?? 0) + 1);
+}
+
 /** Adds all of the cards to the end of a category, or none of them. */
 export async function addCards(
   store: Store,
@@ -22,12 +30,8 @@ export async function addCards(
   texts: readonly CardText[],
 ): Promise<void> {
   await requireCategory(store, categoryId);
-  const last = await store.cards
-    .findOne({ selector: { categoryId }, sort: [{ createdAt: 'desc' }] })
-    .exec();
+  const first = await nextCardTime(store, categoryId);
   const now = store.now();
-  // Cards are listed by `createdAt`, so each must come later than the one before.
-  const first = Math.max(now, (last?.createdAt ?? 0) + 1);
   const cards = texts.map((text, index) => ({
     ...cardTextSchema.parse(text),
     id: store.newId(),

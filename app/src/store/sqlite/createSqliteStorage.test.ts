@@ -146,7 +146,7 @@ test('answers generated writes and queries as RxDB’s memory storage does', asy
   );
 });
 
-test('an indexed query neither scans the table nor sorts it', async () => {
+test('an indexed query does not scan the table', async () => {
   const database = await createNodeStorage().open();
   let plan;
   const explaining = {
@@ -162,6 +162,14 @@ test('an indexed query neither scans the table nor sorts it', async () => {
     prepared({ selector: { _deleted: false, group: 'x' }, sort: [{ at: 'asc' }] }),
   );
   expect(plan).toEqual([expect.stringMatching(/^SEARCH .* USING INDEX .*group,at/)]);
+
+  await instance.query(
+    prepared({ selector: { _deleted: false, group: { $in: ['x', 'y'] } }, sort: [{ at: 'asc' }] }),
+  );
+  expect(plan[0]).toMatch(/^SEARCH .* USING INDEX .*group,at/);
+
+  await instance.query(prepared({ selector: { _deleted: false, id: { $in: ['a', 'b'] } } }));
+  expect(plan[0]).toMatch(/^SEARCH .*\(id=\?/);
 
   await instance.getChangedDocumentsSince(10, { id: 'a', lwt: 5 });
   expect(plan).toEqual([expect.stringMatching(/^SEARCH .* USING INDEX .*lwt/)]);

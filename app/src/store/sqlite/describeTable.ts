@@ -17,7 +17,10 @@ export function describeTable<Doc>(collection: string, schema: RxJsonSchema<Doc>
   const name = `${collection}-${schema.version}`;
   const primaryKey = getPrimaryFieldOfPrimaryKey(schema.primaryKey);
   const column = (field: string): string => (field === primaryKey ? 'id' : extract(field));
-  const indexes = (schema.indexes ?? []).map((index) => [index].flat());
+  // RxDB puts `_deleted` first, where SQLite would take it for a selective column and scan by it.
+  const indexes = (schema.indexes ?? []).map((index) =>
+    [index].flat().sort((a, b) => Number(a === '_deleted') - Number(b === '_deleted')),
+  );
 
   return {
     name: `"${name}"`,

@@ -56,7 +56,13 @@ export function translateQuery<Doc>(table: Table, query: FilledMangoQuery<Doc>):
   const conditions = parts.filter((part) => part !== null);
   const exact = conditions.length === parts.length;
 
-  const sort = query.sort.flatMap((part) => Object.entries(part));
+  // Sorting by a field that has one value would only keep SQLite from using an index's order.
+  const pinned = Object.entries(query.selector).flatMap(([field, matcher]) =>
+    '$eq' in (matcher as object) ? field : [],
+  );
+  const sort = query.sort
+    .flatMap((part) => Object.entries(part))
+    .filter(([field]) => !pinned.includes(field));
   const sortable = sort.every(([field]) => table.columns.has(field));
   const order = sort.map(
     ([field, direction]) => `${table.columns.get(field)} ${direction === 'desc' ? 'DESC' : 'ASC'}`,
@@ -68,7 +74,7 @@ export function translateQuery<Doc>(table: Table, query: FilledMangoQuery<Doc>):
     exact,
     page:
       exact && sortable
-        ? `ORDER BY ${order.join()} LIMIT ${query.limit ?? -1} OFFSET ${query.skip}`
+        ? `ORDER BY ${order.join() || 'id'} LIMIT ${query.limit ?? -1} OFFSET ${query.skip}`
         : null,
   };
 }

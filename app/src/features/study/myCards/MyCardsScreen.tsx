@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
@@ -13,17 +14,33 @@ import { IconButton } from '#ui/IconButton.tsx';
 import { List } from '#ui/List.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
+import { Row } from '#ui/Stack.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { DeckRow } from '../flashcard/DeckRow.tsx';
 import { useCategoryActions } from './useCategoryActions.tsx';
 
 export function MyCardsScreen(): ReactNode {
+  const navigation = useAppNavigation();
   const categories = useLiveQuery(watchCategories);
   const { create, showOptions, sheet } = useCategoryActions();
 
   return (
-    <Screen layout="list" footer={<Button label="New category" icon={Plus} onPress={create} />}>
+    <Screen
+      layout="list"
+      footer={
+        <Row wrap>
+          <Button
+            label="Import"
+            icon={FileUp}
+            variant="outlined"
+            grow
+            onPress={() => navigation.navigate('ImportCards')}
+          />
+          <Button label="New category" icon={Plus} grow onPress={create} />
+        </Row>
+      }
+    >
       <Loaded value={categories}>
         {(all) =>
           all.length === 0 ? (

@@ -1,9 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
+import { usePorts } from '#ports/usePorts.ts';
 import type { CategoryRecord } from '#store/cards/categorySchema.ts';
 import { deleteCategory, loadTakenNames } from '#store/cards/editCategories.ts';
+import { exportCategory } from '#store/transfer/exportCategory.ts';
 import { useStore } from '#store/useStore.ts';
 import { useDialogs } from '#ui/dialogs/useDialogs.ts';
 import { useAction } from '#ui/useAction.ts';
@@ -20,6 +23,7 @@ interface CategoryActions {
 
 export function useCategoryActions(): CategoryActions {
   const store = useStore();
+  const { documents } = usePorts();
   const { confirm, showMenu } = useDialogs();
   const [naming, setNaming] = useState<Naming>();
 
@@ -40,11 +44,18 @@ export function useCategoryActions(): CategoryActions {
     if (sure) await deleteCategory(store, id);
   }, 'The category could not be deleted.');
 
+  const share = useAction(
+    ({ id, name }: CategoryRecord) =>
+      documents.save({ name: `${name}.csv`, mimeType: 'text/csv' }, exportCategory(store, id)),
+    'The cards could not be exported.',
+  );
+
   return {
     create: () => askName.run(),
     showOptions: (category) =>
       showMenu(category.name, [
         { label: 'Rename', icon: Pencil, onPress: () => askName.run(category) },
+        { label: 'Export as CSV', icon: Share, onPress: () => share.run(category) },
         {
           label: 'Delete category',
           icon: Trash,

@@ -1,4 +1,6 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
@@ -45,6 +47,18 @@ export function SettingsScreen(): ReactNode {
           title="Study plan"
           detail="Certificate, checkride date and reminder"
           onPress={() => navigation.navigate('StudyPlan')}
+        />
+        <ListRow
+          icon={FileUp}
+          title="Import cards"
+          detail="From Quizlet, Anki or a spreadsheet"
+          onPress={() => navigation.navigate('ImportCards')}
+        />
+        <ListRow
+          icon={ArchiveRestore}
+          title="Backup and restore"
+          detail="Keep your data, or move it"
+          onPress={() => navigation.navigate('Backup')}
         />
         <ListRow
           icon={Info}

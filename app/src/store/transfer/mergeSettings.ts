@@ -1,0 +1,33 @@
+import type { BackupRecord } from '@checkride/core/backup';
+import type { TripDraft } from '@checkride/core/trip';
+
+import { putRecords } from '../putRecords.ts';
+import { readSetting, writeSetting } from '../settings/setting.ts';
+import type { Store } from '../Store.ts';
+import { tripSetting } from '../trip/tripSetting.ts';
+
+const hasOwnAirplane = ({ airplane }: TripDraft): boolean =>
+  !airplane.sample && airplane.emptyWeightLb !== '';
+
+export async function mergeSettings(
+  store: Store,
+  records: BackupRecord<'settings'>[],
+): Promise<void> {
+  await putRecords(
+    store.settings,
+    records.map(({ id, value, updatedAt }) => ({
+      id,
+      json: JSON.stringify(value),
+      backedUp: true,
+      updatedAt,
+    })),
+    (setting, stored) => setting.updatedAt > stored.updatedAt,
+  );
+
+  // A trip begun on a new phone is newer work, but must not cost the pilot their airplane.
+  const saved = records.find(({ id }) => id === tripSetting.key)?.value as TripDraft | undefined;
+  const trip = await readSetting(store, tripSetting);
+  if (saved && hasOwnAirplane(saved) && !hasOwnAirplane(trip)) {
+    await writeSetting(store, tripSetting, { ...trip, airplane: saved.airplane });
+  }
+}
