@@ -5,14 +5,6 @@ export {
   toQuizLength,
   USUAL_QUIZ_LENGTH,
 } from './quizRules.ts';
-export {
-  choose,
-  nextQuestion,
-  percentCorrect,
-  scoreOf,
-  startQuiz,
-  type QuizRun,
-  type QuizScore,
-} from './quizRun.ts';
+export { choose, nextQuestion, percentCorrect, scoreOf, startQuiz } from './quizRun.ts';
 export { checkSelection, deckSource, type CardSource, type SelectionCheck } from './sampleCards.ts';
 export type { Question } from './writeQuestions.ts';

@@ -15,7 +15,3 @@ export function watchCategories(store: Store): Observable<CategoryRecord[]> {
 export async function loadCategories(store: Store): Promise<CategoryRecord[]> {
   return inOrder(await store.categories.find().exec());
 }
-
-export function watchCategory(store: Store, id: string): Observable<CategoryRecord | null> {
-  return store.categories.findOne(id).$.pipe(map((document) => document?.toJSON() ?? null));
-}

@@ -9,6 +9,7 @@ import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { makeStyles } from '#ui/theme/makeStyles.ts';
 import { radius, space, typeScale } from '#ui/theme/tokens.ts';
+import { useFontScale } from '#ui/theme/useFontScale.ts';
 import { useKeys } from '#ui/useKeys.ts';
 
 import { MARKS } from './marks.ts';
