@@ -17,7 +17,7 @@ import { toPost } from './views.ts';
 type Handler = (input: unknown, session: MemberSession | undefined) => unknown;
 
 /**
- * Accounts and the forum in memory, with the server's rules but no limit on signing in. Whoever
+ * Accounts and the forum in memory, with simpler search and no limit on signing in. Whoever
  * signs up as `moderator@` any domain is a moderator.
  */
 export function createMemoryBackend(clock: { now(): number }, sendCode: SendCode): ForumBackend {

@@ -7,8 +7,8 @@ import {
   type Input,
   type Output,
 } from '@checkride/core/contract';
-import { assertClean } from '@checkride/server/forum/assertClean.ts';
 
+import { assertPolite } from './assertPolite.ts';
 import type { Member, MemberSession, Memory } from './Memory.ts';
 import { erase } from './memoryModeration.ts';
 import { toAccount } from './views.ts';
@@ -98,7 +98,7 @@ export function memoryAccounts(
     refresh: (_input, { member }) => toAccount(member),
     updateProfile(profile, { member }) {
       if (member.isBanned) throw new Refusal('banned');
-      assertClean({ displayName: profile.displayName });
+      assertPolite({ displayName: profile.displayName });
       member.profile = profile;
       memory.announce(member);
       return toAccount(member);

@@ -6,8 +6,8 @@ import {
   type Input,
   type Post,
 } from '@checkride/core/contract';
-import { assertClean } from '@checkride/server/forum/assertClean.ts';
 
+import { assertPolite } from './assertPolite.ts';
 import type { MemberSession, Memory, StoredMessage } from './Memory.ts';
 import { findMessage, repliesTo, toPost } from './views.ts';
 
@@ -42,7 +42,7 @@ export function memoryThreads(memory: Memory): Handlers<ThreadCall, MemberSessio
     const id = String(memory.messages.length + 1);
     const title = 'title' in draft ? draft.title : null;
     assertMayPost(member, member.lastPostedAt, memory.now());
-    assertClean({ title: title ?? '', text });
+    assertPolite({ title: title ?? '', text });
     const { board, threadId } =
       'board' in draft ? { ...draft, threadId: id } : findOpener(draft.threadId);
     const stranger = { ...member, blocked: new Set<string>() };
