@@ -3,7 +3,7 @@ import { readConditions } from '../readConditions.ts';
 import { celsius, hundredsOfFeet, hundredths, POINT, spellOut, weatherOf } from './phrases.ts';
 import { rule, type Explanation } from './Rule.ts';
 
-// Aviation Weather Handbook, FAA-H-8083-28, 24.4.3.5 to 24.4.3.11 and 27.3.2.
+// Aviation Weather Handbook, FAA-H-8083-28, 24.4.3.5 to 24.4.3.11 and 27.3.2; AIM 7-1-29.
 
 const COVER_NOTES: Record<string, string> = {
   FEW: 'Up to 2/8 of the sky. Not a ceiling.',
@@ -13,11 +13,13 @@ const COVER_NOTES: Record<string, string> = {
 };
 
 const WEATHER_NOTES: [RegExp, string][] = [
+  [/^VCSH/, 'In the US, 5 to 10 SM from the airport. In a METAR, the showers can also be closer.'],
   [/^VC/, 'In the US, vicinity means 5 to 10 SM from the airport.'],
   [/^[-+]TS../, 'The sign gives the strength of the precipitation, not of the storm.'],
-  [/^BR$/, 'Reported with a visibility of 5/8 SM or more. Below that, it is fog.'],
+  [/^BR$/, 'Reported with a visibility of 5/8 to 6 SM. Below that, it is fog.'],
   [/^FG$/, 'Reported with a visibility under 5/8 SM.'],
   [/^[-+]?(SH|FZ|TS)?(RA|SN|DZ|PL|SG)/, 'Minus is light, no sign is moderate, and plus is heavy.'],
+  [/GS$/, 'GS can also stand for small hail.'],
 ];
 
 const RVR_TRENDS: Record<string, string> = { U: ', rising', D: ', falling', N: ', not changing' };
@@ -58,11 +60,15 @@ export const CONDITION_RULES = [
   rule('SKC', 'sky clear'),
   rule('NSC', 'no significant cloud'),
   rule('NCD', 'no cloud detected by an automated station'),
-  rule('NSW', 'no significant weather'),
+  rule(
+    'NSW',
+    'no significant weather',
+    'It ends weather such as rain or snow. It says nothing of clouds, visibility or wind.',
+  ),
   rule(
     'CAVOK',
     'ceiling and visibility OK',
-    'Visibility of 10 km or more, no cloud below 5,000 ft and no cumulonimbus.',
+    'Visibility of 10 km or more, no cloud below 5,000 ft, no cumulonimbus and no significant weather.',
   ),
   rule(/(M?\d\d)\/(M?\d\d)?\/*/, (temperature, dewpoint) => ({
     meaning: `temperature ${celsius(temperature)}, dew point ${dewpoint ? celsius(dewpoint) : 'not available'}`,

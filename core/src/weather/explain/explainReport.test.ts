@@ -79,3 +79,12 @@ test.each([
 test('a station whose code spells weather is still a station', () => {
   expect(explainReport('SASA 011955Z')[0].explanation.meaning).toBe('Station SASA');
 });
+
+test.each([
+  ['KOKC 011955Z 22015KT', 'Observed'],
+  ['KOKC 011955Z AUTO 10SM', 'Observed'],
+  ['KOKC 011955Z COR 22015KT', 'Observed'],
+  ['KOKC 011955Z 0120/0218 22015KT', 'Issued'],
+])('the time in %s is when it was %s', (raw, verb) => {
+  expect(explainReport(raw)[1].explanation.meaning).toBe(`${verb} at 19:55Z on the 1st`);
+});

@@ -1,8 +1,9 @@
 import { celsius, clockTime, dayAndTime, hundredths, spellOut } from './phrases.ts';
 import { rule } from './Rule.ts';
 
-// Aviation Weather Handbook, FAA-H-8083-28, 24.4.1 to 24.4.3.4 and 27.3.
+// Aviation Weather Handbook, FAA-H-8083-28, 24.4.1 to 24.4.3.4 and 27.3; AIM 7-1-29.
 
+const TIME_NOTE = 'Day of the month, hour and minute. Z is Zulu time, or UTC.';
 const SPAN = '(?: (\\d{4})/(\\d{4}))?';
 const between = (from: string, to: string) =>
   from && ` between ${dayAndTime(from)} and ${dayAndTime(to)}`;
@@ -18,15 +19,17 @@ export const STRUCTURE_RULES = [
   rule('CNL', 'the forecast is canceled'),
   rule('RMK', 'remarks follow'),
   rule(/(\w{4})(?= \d{6}Z)/, (code) => `station ${code}`),
+  // Only in a METAR does AUTO or the wind follow the time. A TAF has its valid period there.
   rule(
-    /(\d{6})Z/,
-    (time) => `issued at ${dayAndTime(time)}`,
-    'Day of the month, hour and minute. Z is Zulu time, or UTC.',
+    /(\d{6})Z(?=(?: COR)? (?:AUTO|\S+(?:KT|MPS)))/,
+    (time) => `observed at ${dayAndTime(time)}`,
+    TIME_NOTE,
   ),
+  rule(/(\d{6})Z/, (time) => `issued at ${dayAndTime(time)}`, TIME_NOTE),
   rule(
     /FM(\d{6})/,
     (time) => `from ${dayAndTime(time)}`,
-    'A change that takes less than an hour. It replaces everything forecast before it.',
+    'A rapid change, usually in less than an hour. It replaces everything forecast before it.',
   ),
   rule(
     /(FM|TL|AT)(\d{4})/,
