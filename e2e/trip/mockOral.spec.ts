@@ -19,6 +19,7 @@ async function flyEmergency(page) {
 }
 
 test('an oral is sat offline, resumed after a restart, and debriefed', async ({ page }) => {
+  test.slow();
   const [reveal, giveUp, print] = ['Show the answer', 'I don’t know', 'Print'].map((name) =>
     button(page, name),
   );

@@ -13,6 +13,7 @@ const LISTED_AS = {
 
 export function askInoperative({ scenario: { inoperative } }: Examination): Posed {
   const { name, required, source } = inoperative;
+  const isPositionLight = name.includes('position light');
   return {
     prompt: `The ${name} is inoperative. May the airplane fly without a repair, by day or at night?`,
     given: [
@@ -31,6 +32,14 @@ export function askInoperative({ scenario: { inoperative } }: Examination): Pose
         text: 'A light-sport category airplane must be flown by its operating instructions, equipment list included',
       },
       { label: 'The list', text: LISTED_AS[required] },
+      ...(isPositionLight
+        ? [
+            {
+              label: 'By day',
+              text: 'Land by sunset: position lights are needed from sunset to sunrise',
+            },
+          ]
+        : []),
       {
         label: 'Before our trip',
         text:
@@ -39,7 +48,7 @@ export function askInoperative({ scenario: { inoperative } }: Examination): Pose
             : 'Remove or deactivate it, placard it, record any maintenance, and have a pilot or mechanic find that it is no hazard',
       },
     ],
-    sources: [source, cfr('91.327(d), 91.213(d)')],
+    sources: [source, cfr('91.327(d), 91.213(d)'), ...(isPositionLight ? [cfr('91.209')] : [])],
     topic: `inoperative equipment list placard 91.213 ${name}`,
   };
 }

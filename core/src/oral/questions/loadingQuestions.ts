@@ -2,7 +2,7 @@ import { mostFuel } from '../../trip/loading/mostFuel.ts';
 import { weighLoad } from '../../trip/loading/weighLoad.ts';
 import { fuelWorking, reserveWorking } from '../../trip/navlog/flightWorking.ts';
 import { RESERVE } from '../../trip/navlog/planFlight.ts';
-import { figure } from '../../worksheet/index.ts';
+import { figure, roundDown } from '../../worksheet/index.ts';
 import { loadLines } from '../scenario/briefingFor.ts';
 import { expectChoice, expectNumber, type Examination, type Posed } from './posing.ts';
 
@@ -58,15 +58,19 @@ export function askMostFuel({ aircraft, scenario }: Examination): Posed | null {
   if (gal === null || limitedByCg) return null;
 
   const { limits, fuel } = aircraft.loading;
+  const { ramp } = weighLoad(aircraft, { ...scenario.load, fuelGal: gal });
+  const rampGal = Math.min(
+    fuel.usableGal,
+    roundDown(gal + (ramp.maxLb - ramp.weightLb) / fuel.lbPerGal, 1),
+  );
   return {
     prompt: 'With the two of us and the baggage, what is the most fuel that we could start with?',
     given: loadLines(scenario),
-    // Working to the takeoff weight and rounding down to a whole gallon is also right.
-    expected: expectNumber(
-      gal,
-      'fuel',
-      gal === fuel.usableGal ? { under: 1, over: 0 } : { under: 1.5, over: 0.2 },
-    ),
+    // Working to the ramp weight is also right, and so is the takeoff weight rounded down.
+    expected: expectNumber(gal, 'fuel', {
+      under: gal === fuel.usableGal ? 1 : 1.5,
+      over: rampGal - gal,
+    }),
     working,
     sources: [limits.source, fuel.source],
     topic: 'useful load maximum ramp weight fuel avgas gallon',
@@ -98,7 +102,7 @@ export function askFuelNeeded({ aircraft, scenario: { plan } }: Examination): Po
       { label: 'Rounding', text: 'Time and fuel are rounded up at each step' },
       {
         label: 'Whatever the trip',
-        text: `The handbook forbids a takeoff with less than ${fuel.minTakeoffGal} gal`,
+        text: `The handbook sets a takeoff minimum for each tank. It comes to ${fuel.minTakeoffGal} gal, and only if the tanks are even`,
       },
     ],
     sources: [RESERVE.source, climb.source, cruise.source, fuel.source],

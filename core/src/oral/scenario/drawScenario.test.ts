@@ -41,7 +41,7 @@ function impossibilities({ route, departure, destination, flight, plan, load }) 
       ({ best }) => best.headwindKt > 0 && best.crosswindKt <= 12,
     ),
     'a cruising altitude for the course':
-      flight.altitudeFt % 2000 === (route.magneticCourse < 180 ? 1500 : 500),
+      flight.altitudeFt % 2000 === (Math.round(route.magneticCourse) % 360 < 180 ? 1500 : 500),
     'an altitude for a sport pilot':
       flight.altitudeFt < 10_000 &&
       fields.every(({ airport }) => flight.altitudeFt > airport.elevationFt + 2000),
@@ -105,6 +105,16 @@ test('the usual slips in the fuel required are marked wrong', () => {
     expect(Object.values(slips).some((gal) => gradeComputed(question.expected, gal).correct)).toBe(
       false,
     );
+  }
+});
+
+test('no accepted answer for the most fuel is over the ramp weight', () => {
+  for (let seed = 0; seed < 200; seed++) {
+    const { scenario, questions } = examine(seed);
+    const { emptyWeightLb, pilotLb, passengerLb, baggageLb } = scenario.load;
+    const gal = questions.find(({ id }) => id === 'mostFuel')?.expected.max ?? 0;
+    expect(gal).toBeLessThanOrEqual(24);
+    expect(emptyWeightLb + pilotLb + passengerLb + baggageLb + gal * 6).toBeLessThanOrEqual(1324);
   }
 });
 

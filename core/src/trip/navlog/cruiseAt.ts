@@ -83,9 +83,9 @@ export function cruiseAt(
 
   const cautions = [
     rows.belowTable &&
-      `The altitude is below the cruise table, so its ${figure(rows.low.altitudeFt)} ft row is used`,
+      `The altitude is below the cruise table, so its ${figure(rows.low.altitudeFt)} ft row is used. Expect a higher fuel flow`,
     columns.belowTable &&
-      `It is colder than the cruise table, so its column for ${-columns.low.heading} °C below standard is used`,
+      `It is colder than the cruise table, so its column for ${-columns.low.heading} °C below standard is used. Expect a higher fuel flow`,
     cell.power < min &&
       `${cell.power}% power is below normal cruise (${min} to ${max}%), at which a legal reserve is figured`,
   ];

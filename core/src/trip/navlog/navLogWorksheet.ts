@@ -78,7 +78,7 @@ function fuelFindings(
     if (leg.climb && round(leftGal - performance.climb.startTaxiTakeoffGal, 2) < minTakeoffGal) {
       findings.push({
         standing: 'bad',
-        text: `Refuel at ${leg.from.code}: takeoff needs at least ${minTakeoffGal} gal`,
+        text: `Refuel at ${leg.from.code}: takeoff needs at least ${minTakeoffGal} gal, and more if the tanks are uneven`,
       });
       break;
     }
