@@ -27,6 +27,7 @@ test.each([
   ['tabs', 'Weight?\t1,320 lb\nLoad?\t-2.0 g\nMétéo?\t<3 SM'],
   ['unquoted commas', 'Weight?,1,320 lb\nLoad?,-2.0 g\nMétéo?,<3 SM'],
   ['semicolons and old Mac line ends', 'Weight?;1,320 lb\rLoad?;-2.0 g\r\rMétéo?;<3 SM\r'],
+  ['a code fence', '```tsv\nWeight?\t1,320 lb\nLoad?\t-2.0 g\nMétéo?\t<3 SM\n```'],
   ['pipes', 'Weight? | 1,320 lb\nLoad? | -2.0 g\nMétéo? | <3 SM'],
   ['dashes', 'Weight? - 1,320 lb\nLoad? - -2.0 g\nMétéo? - <3 SM'],
   ['Quizlet on one line', 'Weight?\t1,320 lb;Load?\t-2.0 g;Météo?\t<3 SM;'],

@@ -59,7 +59,11 @@ export function* scanCards(text: string, chosenSeparator?: string): Work<CardShe
 }
 
 function splitLines(text: string): string[] {
-  const lines = text.replace(/^\uFEFF/, '').split(/\r\n?|\n/);
+  // A table copied from a chat or a wiki comes inside a Markdown code fence.
+  const lines = text
+    .replace(/^\uFEFF/, '')
+    .replace(/^```\w*$/gm, '')
+    .split(/\r\n?|\n/);
   // Quizlet can also put all its cards on one line, with semicolons between them.
   const cards = lines[1] || lines.length > 2 ? [] : (lines[0] ?? '').split(';').filter(Boolean);
   const allHave = (separator: string): boolean => cards.every((card) => card.includes(separator));

@@ -13,17 +13,22 @@ export const SEPARATORS = [
 
 const SAMPLE_ROWS = 200;
 
+function splitsNumber(cells: readonly string[], index: number, separator: string): boolean {
+  const [before = '', cell = ''] = cells.slice(index - 1);
+  return separator === ',' && /\d$/.test(before) && /^\d{3}(?!\d)/.test(cell);
+}
+
 /** Whether a cell's leading separator reads as prose: as in "1,320 lb", or "mixture, then fuel". */
 export function continuesText(cells: readonly string[], index: number, separator: string): boolean {
-  const [before = '', cell = ''] = cells.slice(index - 1);
-  return separator === ',' && /\d$/.test(before) && /^\d{3}(?!\d)/.test(cell)
-    ? true
-    : /^[,;:]$/.test(separator) && cell.startsWith(' ');
+  return (
+    splitsNumber(cells, index, separator) ||
+    (/^[,;:]$/.test(separator) && cells[index]?.[0] === ' ')
+  );
 }
 
 function score(rows: readonly Row[], separator: string): number {
   if (findHeader(rows)) return Infinity;
-  const split = rows.filter(({ cells }) => cells.length > 1);
+  const split = rows.filter(({ cells }) => cells.length > 1 && !splitsNumber(cells, 1, separator));
   // Nobody types a tab inside a card, however many lines of a pasted card lack one.
   if (
     separator === '\t' &&
