@@ -32,8 +32,21 @@ export async function readDraft(store: Store, place: DraftPlace): Promise<Draft>
   return (await readSetting(store, setting(place))) ?? newDraft(store);
 }
 
-export function saveDraft(store: Store, place: DraftPlace, draft: Draft): Promise<void> {
-  return writeSetting(store, setting(place), draft.title || draft.text ? draft : null);
+/** Saves one place's draft. Keystrokes made during a write share the next, so none pile up. */
+export function createDraftSaver(store: Store, place: DraftPlace): (draft: Draft) => Promise<void> {
+  let latest: Draft | null = null;
+  let running: Promise<unknown> = Promise.resolve();
+  let queued: Promise<void> | undefined;
+
+  return (draft) => {
+    latest = draft.title || draft.text ? draft : null;
+    queued ??= running.then(() => {
+      queued = undefined;
+      return writeSetting(store, setting(place), latest);
+    });
+    running = queued.catch(() => undefined);
+    return queued;
+  };
 }
 
 export async function deleteDraftsOf(store: Store, memberId: string): Promise<void> {

@@ -11,11 +11,12 @@ import { useAction } from '#ui/useAction.ts';
 
 import { isTemporary } from '../data/failures.ts';
 import { useLive } from '../data/useLive.ts';
+import { useSession } from '../session/useSession.ts';
 import { TermsSheet } from '../terms/TermsSheet.tsx';
 import { useDraft } from './useDraft.ts';
 import { useSecondsUntil } from './useSecondsUntil.ts';
 
-const UNSENT = 'Not sent yet. Retry will not post it twice.';
+const UNSENT = 'Not sent yet: the forum did not answer.';
 const ALREADY_POSTED = 'Your first version had arrived after all. Your edit has not been posted.';
 
 interface Options {
@@ -47,47 +48,54 @@ interface Composer {
 export function useComposer({ target, schema, post, onPosted }: Options): Composer {
   const { clock } = usePorts();
   const store = useStore();
+  const { account } = useSession();
   const { show, nextPostAt, setNextPostAt } = useLive();
   const [draft, change] = useDraft(target);
   const [problem, setProblem] = useState<Problem>();
   const [isChecked, setChecked] = useState(false);
+  const [isAskingTerms, setAskingTerms] = useState(false);
   const secondsLeft = useSecondsUntil(nextPostAt);
   const issues = schema.safeParse(draft).error?.issues ?? [];
 
-  async function confirmed(posted: Post): Promise<void> {
+  function confirmed(posted: Post): void {
     show(posted);
     setNextPostAt(clock.now() + LIMITS.postIntervalMs);
     if (isPostOf(posted, draft)) {
-      await change(newDraft(store));
+      void change(newDraft(store));
       onPosted(posted);
     } else {
       setProblem({ code: 'invalid', message: ALREADY_POSTED });
-      await change({ ...newDraft(store), title: draft.title, text: draft.text });
+      void change({ ...newDraft(store), title: draft.title, text: draft.text });
     }
   }
 
-  async function refused(refusal: Problem): Promise<void> {
+  function refused(refusal: Problem): void {
     if (refusal.retryAfterMs) setNextPostAt(clock.now() + refusal.retryAfterMs);
     else setProblem(refusal);
-    if (!isTemporary(refusal)) await change({ ...draft, isUnconfirmed: false });
+    if (!isTemporary(refusal)) void change({ ...draft, isUnconfirmed: false });
   }
 
   const send = useAction(async () => {
-    setChecked(issues.length > 0);
-    if (issues.length > 0) return;
     setProblem(undefined);
     await change({ ...draft, isUnconfirmed: true });
     const result = await post(draft);
-    await (result.ok ? confirmed(result.value) : refused(result.problem));
+    if (result.ok) confirmed(result.value);
+    else refused(result.problem);
   }, 'Your message was not sent.');
+
+  function submit(): void {
+    setChecked(issues.length > 0);
+    if (issues.length > 0) return;
+    if (account.hasAcceptedTerms) send.run();
+    else setAskingTerms(true);
+  }
 
   function errorIn(name: string): string | undefined {
     if (problem?.field === name) return problem.message;
     return isChecked ? issues.find(({ path }) => path[0] === name)?.message : undefined;
   }
 
-  const isAskingTerms = problem?.code === 'terms-needed';
-  const reason = problem && !problem.field && !isAskingTerms ? problem.message : undefined;
+  const reason = problem?.field ? undefined : problem?.message;
   const mustRetry = draft.isUnconfirmed && !send.pending;
 
   return {
@@ -109,11 +117,11 @@ export function useComposer({ target, schema, post, onPosted }: Options): Compos
       label: secondsLeft > 0 ? `Wait ${secondsLeft} s` : mustRetry ? 'Retry' : label,
       busy: send.pending,
       disabled: secondsLeft > 0,
-      onPress: send.run,
+      onPress: submit,
     }),
-    notice: mustRetry ? [reason, UNSENT].filter(Boolean).join(' ') : reason,
+    notice: mustRetry ? UNSENT : reason,
     termsSheet: isAskingTerms && (
-      <TermsSheet onAccepted={send.run} onClose={() => setProblem(undefined)} />
+      <TermsSheet onAccepted={send.run} onClose={() => setAskingTerms(false)} />
     ),
   };
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useLoadable } from '#ports/useLoadable.ts';
-import { newDraft, readDraft, saveDraft, type Draft } from '#store/forum/drafts.ts';
+import { createDraftSaver, newDraft, readDraft, type Draft } from '#store/forum/drafts.ts';
 import { useStore } from '#store/useStore.ts';
 import { useToast } from '#ui/toast/useToast.ts';
 
@@ -14,11 +14,12 @@ export function useDraft(target: string): [Draft, (draft: Draft) => Promise<void
   const place = { memberId: useSession().account.id, target };
   const stored = useLoadable(() => readDraft(store, place));
   const [blank] = useState(() => newDraft(store));
+  const [save] = useState(() => createDraftSaver(store, place));
   const [edited, setEdited] = useState<Draft>();
 
   function change(draft: Draft): Promise<void> {
     setEdited(draft);
-    return saveDraft(store, place, draft).catch(() =>
+    return save(draft).catch(() =>
       toast.show({ message: 'Your draft could not be saved on this device.', failure: true }),
     );
   }

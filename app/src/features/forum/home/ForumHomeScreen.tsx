@@ -4,7 +4,6 @@ import Shield from 'lucide-react-native/icons/shield';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useLayoutEffect, type ReactNode } from 'react';
 
-import { Badge } from '#ui/Badge.tsx';
 import { Banner } from '#ui/Banner.tsx';
 import { IconButton } from '#ui/IconButton.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
@@ -87,7 +86,7 @@ function ModerationRow(): ReactNode {
       <ListRow
         icon={Shield}
         title="Moderation"
-        trailing={waiting > 0 && <Badge label={`${waiting} waiting`} tone="caution" />}
+        detail={waiting > 0 ? `${waiting} waiting for review` : undefined}
         onPress={() => navigation.navigate('Moderation')}
       />
     </ListGroup>

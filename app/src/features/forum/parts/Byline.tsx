@@ -6,6 +6,7 @@ import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { makeStyles } from '#ui/theme/makeStyles.ts';
 import { radius } from '#ui/theme/tokens.ts';
+import { useFontScale } from '#ui/theme/useFontScale.ts';
 
 import { CERTIFICATE_NAMES } from '../labels.ts';
 import { useAge } from './useAge.ts';
@@ -21,14 +22,17 @@ interface Props {
 export function Byline({ author, sentAt, isOwn }: Props): ReactNode {
   const styles = useStyles();
   const age = useAge(sentAt);
+  const hasRoom = useFontScale() < 1.5;
   const [initial] = author.displayName.toUpperCase();
   return (
     <Row gap="md" grow>
-      <View aria-hidden style={[styles.avatar, isOwn && styles.own]}>
-        <Text strong tone={isOwn ? 'card' : 'action'} maxFontSizeMultiplier={1}>
-          {initial}
-        </Text>
-      </View>
+      {hasRoom && (
+        <View aria-hidden style={[styles.avatar, isOwn && styles.own]}>
+          <Text strong tone={isOwn ? 'card' : 'action'} maxFontSizeMultiplier={1}>
+            {initial}
+          </Text>
+        </View>
+      )}
       <Stack gap="none" grow>
         <Text variant="small" strong>
           {author.displayName}

@@ -1,6 +1,7 @@
 import type { Problem, Result } from '@checkride/core/contract';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
 
 import { Banner } from '#ui/Banner.tsx';
@@ -51,6 +52,8 @@ export function CallForm<Values>(props: Props<Values>): ReactNode {
       const result = await props.onSubmit(values);
       setProblem(result.ok ? undefined : result.problem);
       if (result.ok) props.onDone?.(values);
+      // On a small phone the keyboard would cover the banner.
+      else if (!result.problem.field) Keyboard.dismiss();
     },
   });
   const submit = useAction(() => form.handleSubmit(), failureTitle);

@@ -1,18 +1,20 @@
 import type { Author, Result } from '@checkride/core/contract';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '#ui/Button.tsx';
+import { Card } from '#ui/Card.tsx';
 import { EmptyState } from '#ui/EmptyState.tsx';
 import { List } from '#ui/List.tsx';
-import { ListGroup } from '#ui/ListGroup.tsx';
-import { ListRow } from '#ui/ListRow.tsx';
 import { Screen } from '#ui/Screen.tsx';
+import { Row } from '#ui/Stack.tsx';
+import { Text } from '#ui/Text.tsx';
 import { useAction } from '#ui/useAction.ts';
 
 import { useForumRead } from '../data/queries.ts';
 import { unwrap } from '../data/unwrap.ts';
-import { CERTIFICATE_NAMES } from '../labels.ts';
+import { describeAuthor } from '../labels.ts';
 import { NotLoaded } from './NotLoaded.tsx';
 
 interface Props {
@@ -41,24 +43,25 @@ export function MemberList({ list, empty, releaseLabel, onRelease }: Props): Rea
           data={query.data.members}
           keyExtractor={(member) => member.id}
           renderItem={({ item: member }) => (
-            <ListGroup>
-              <ListRow
-                title={member.displayName}
-                detail={CERTIFICATE_NAMES[member.certificate]}
-                actions={
-                  <Button
-                    label={releaseLabel}
-                    aria-label={`${releaseLabel} ${member.displayName}`}
-                    variant="plain"
-                    disabled={release.pending}
-                    onPress={() => release.run(member)}
-                  />
-                }
-              />
-            </ListGroup>
+            <Card>
+              <Row wrap spread>
+                <Text strong style={styles.name}>
+                  {describeAuthor(member)}
+                </Text>
+                <Button
+                  label={releaseLabel}
+                  aria-label={`${releaseLabel} ${member.displayName}`}
+                  variant="outlined"
+                  disabled={release.pending}
+                  onPress={() => release.run(member)}
+                />
+              </Row>
+            </Card>
           )}
         />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });
