@@ -30,8 +30,8 @@ test('pasted cards are imported offline, and their export adds nothing when read
   await page.getByLabel('Category name').fill('Club');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('button', { name: 'Category Club' })).toBeVisible();
-  await page.getByRole('button', { name: 'Import 2 cards' }).dblclick();
-  await expect(page.getByText(/2 cards imported|^Club$/).first()).toBeVisible();
+  await page.getByRole('button', { name: 'Import 2 cards' }).click();
+  await expect(page.getByText('2 cards imported')).toBeVisible();
 
   await page.goto('/study/my-cards');
   await page.getByRole('button', { name: 'Options for Club' }).click();
