@@ -31,7 +31,9 @@ test('leaving a half-written card asks first, and a double tap saves it once', a
 
   await page.getByLabel(/back$/).filter({ visible: true }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
-  await page.getByRole('textbox', { name: 'Answer' }).fill('1200');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('textbox', { name: 'Answer' })).toBeFocused();
+  await page.keyboard.type('1200');
   await page.getByRole('button', { name: 'Save, add another' }).dblclick();
   await expect(page.getByText('Card saved')).toBeVisible();
 

@@ -1,4 +1,5 @@
 import type { DeckOptions } from '@checkride/core/study';
+import Funnel from 'lucide-react-native/icons/funnel';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
 
@@ -8,8 +9,6 @@ import { Row } from '#ui/Stack.tsx';
 import { makeStyles } from '#ui/theme/makeStyles.ts';
 import { radius, touch } from '#ui/theme/tokens.ts';
 import { Touchable } from '#ui/Touchable.tsx';
-
-import { MARKS } from '../flashcard/marks.ts';
 
 interface Props extends DeckOptions {
   iconsOnly?: boolean;
@@ -29,7 +28,7 @@ export function DeckToggles({ shuffleSeed, reviewOnly, iconsOnly, onChange }: Pr
     },
     {
       label: 'Review only',
-      icon: MARKS.review.icon,
+      icon: Funnel,
       selected: reviewOnly,
       onPress: () => onChange({ reviewOnly: !reviewOnly }),
     },

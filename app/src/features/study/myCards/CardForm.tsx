@@ -13,6 +13,7 @@ import { Screen } from '#ui/Screen.tsx';
 import { Row } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { TextField } from '#ui/TextField.tsx';
+import { useFontScale } from '#ui/theme/useFontScale.ts';
 import { useToast } from '#ui/toast/useToast.ts';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
@@ -35,6 +36,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
   const store = useStore();
   const toast = useToast();
   const questionBox = useRef<ComponentRef<typeof TextInput>>(null);
+  const answerBox = useRef<ComponentRef<typeof TextInput>>(null);
   const [questions, setQuestions] = useState(() => deck.cards.map(({ question }) => question));
   const [done, setDone] = useState(false);
 
@@ -43,6 +45,10 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
     validationLogic: revalidateLogic(),
     validators: { onDynamic: cardFormSchema(questions, card?.question) },
     onSubmitMeta: { addAnother: false },
+    onSubmitInvalid({ formApi }) {
+      const box = formApi.getFieldMeta('question')?.isValid ? answerBox : questionBox;
+      box.current?.focus();
+    },
     async onSubmit({ value, meta, formApi }) {
       await (card ? updateCard(store, card.id, value) : addCards(store, deck.id, [value]));
       toast.show({ message: 'Card saved' });
@@ -68,7 +74,9 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
     if (done) navigation.popTo('Category', { categoryId: deck.id });
   }, [done, navigation, deck.id]);
 
-  const footer = (
+  // With large text, a footer and the keyboard together would leave no room to type.
+  const buttonsScroll = useFontScale() > 1.3;
+  const buttons = (
     <Row wrap>
       {card ? (
         <Button
@@ -94,7 +102,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={!buttonsScroll && buttons}>
       <Text variant="overline" tone="muted">
         {deck.name}
       </Text>
@@ -103,7 +111,8 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
           {(field) => (
             <TextField
               {...fieldProps(field)}
-              {...(name === 'question' && { ref: questionBox, autoFocus: !card })}
+              ref={name === 'question' ? questionBox : answerBox}
+              autoFocus={name === 'question' && !card}
               label={label}
               hint={lengthHint(field.state.value)}
               multiline
@@ -111,6 +120,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
           )}
         </form.Field>
       ))}
+      {buttonsScroll && buttons}
     </Screen>
   );
 }
