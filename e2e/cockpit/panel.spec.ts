@@ -58,7 +58,7 @@ test('sideways, the panel zooms by wheel and buttons, and pans by finger and but
   await expect(page.getByText('1.0×')).toBeVisible();
 });
 
-test('a photo is kept at full resolution until removed, and bad files are refused', async ({
+test('a photo is kept and shared at full resolution until removed, and bad files are refused', async ({
   page,
 }) => {
   async function choose(buffer: Buffer, mimeType = 'image/jpeg') {
@@ -84,6 +84,10 @@ test('a photo is kept at full resolution until removed, and bad files are refuse
   await page.reload();
   await page.getByText('4032 × 3024').tap();
   await expect(picture(page)).toHaveJSProperty('naturalWidth', 4032);
+
+  const download = page.waitForEvent('download');
+  await press(page, 'Share photo');
+  expect(await sharp(await (await download).path()).metadata()).toMatchObject({ width: 4032 });
 
   await press(page, 'Remove photo');
   await press(page, 'Remove');

@@ -2,6 +2,7 @@ import cockpit from '@checkride/content/aircraft/cessna-162/panel/controls.json'
 import { centreOf, type Rect, restingPositions } from '@checkride/core/drills';
 
 import { airspeedTape, TAPE } from './g300/airspeedTape.ts';
+import { coldCarburetor } from './g300/engineBand.ts';
 import { PIXEL, SCREEN } from './g300/screen.ts';
 import { boxOf, type DrawnPart } from './layout.ts';
 import { magnetoKey } from './magnetoSwitch.ts';
@@ -16,25 +17,41 @@ function screenOf(regionId: string): Rect {
   return { ...SCREEN, x: bezel.x + SCREEN.x, y: bezel.y + SCREEN.y };
 }
 
-function airspeedParts(): DrawnPart[] {
-  const screen = screenOf('pfd');
-  const middle = centreOf(TAPE);
-  const box = {
-    x: screen.x,
-    y: screen.y + TAPE.y * PIXEL,
-    width: TAPE.width * PIXEL,
-    height: TAPE.height * PIXEL,
+/** An area of a display's page, drawn in the page's own pixels, as a part laid over the display. */
+function onDisplay(regionId: string, area: Rect, page: Svg): Pick<DrawnPart, 'box' | 'picture'> {
+  const screen = screenOf(regionId);
+  const middle = centreOf(area);
+  return {
+    box: {
+      x: screen.x + area.x * PIXEL,
+      y: screen.y + area.y * PIXEL,
+      width: area.width * PIXEL,
+      height: area.height * PIXEL,
+    },
+    picture: group(
+      { transform: `scale(${PIXEL})`, fontWeight: 700 },
+      at(-middle.x, -middle.y, page),
+    ),
   };
+}
+
+function airspeedParts(): DrawnPart[] {
   const speeds = cockpit.controls.find(({ id }) => id === 'airspeed')?.positions ?? [];
   return speeds.map(({ id }) => ({
     control: 'airspeed',
-    box,
     poses: { [id]: {} },
-    picture: group(
-      { transform: `scale(${PIXEL})`, fontWeight: 700 },
-      at(-middle.x, -middle.y, airspeedTape(Number(id))),
-    ),
+    ...onDisplay('pfd', TAPE, airspeedTape(Number(id))),
   }));
+}
+
+/** The reading that the engine roughness drill opens with. */
+function coldCarburetorPart(): DrawnPart {
+  const { area, picture } = coldCarburetor();
+  return {
+    control: 'engine-gauges',
+    poses: { 'carb-temperature': {} },
+    ...onDisplay('mfd', area, picture),
+  };
 }
 
 /** What each master switch powers: POH 162PHUS-04 pp. 3-13 and 3-20. */
@@ -57,6 +74,7 @@ export function movingParts(): DrawnPart[] {
     ...knobParts(),
     eltPressed(),
     ...airspeedParts(),
+    coldCarburetorPart(),
     ...deadDisplays(),
   ];
 }

@@ -1,3 +1,5 @@
+import type { Rect } from '@checkride/core/drills';
+
 import { pointer } from '../hardware.ts';
 import {
   arc,
@@ -35,6 +37,7 @@ const RPM: Gauge = {
     [2750, 3500, RED],
   ],
 };
+const CARB: Gauge = { name: 'CARB °F', value: 58, scale: [-20, 100], bands: [[5, 40, YELLOW]] };
 const BARS: Gauge[] = [
   {
     name: 'OIL PSI',
@@ -59,9 +62,13 @@ const BARS: Gauge[] = [
       [240, 265, RED],
     ],
   },
-  { name: 'CARB °F', value: 58, scale: [-20, 100], bands: [[5, 40, YELLOW]] },
+  CARB,
   { name: 'AMPS', value: 2, scale: [-35, 35], bands: [[-35, 35, WHITE]] },
 ];
+
+const BAR_LENGTH = 190;
+
+const placeOf = (gauge: Gauge): [x: number, y: number] => [187, 26 + BARS.indexOf(gauge) * 48];
 
 const shareOf = ({ scale: [low, high] }: Gauge, value: number): number =>
   (value - low) / (high - low);
@@ -84,12 +91,11 @@ function dial(gauge: Gauge): Svg {
 }
 
 function bar(gauge: Gauge): Svg {
-  const length = 190;
-  const xOf = (value: number): number => length * shareOf(gauge, value);
+  const xOf = (value: number): number => BAR_LENGTH * shareOf(gauge, value);
   return layers(
     text(0, 0, gauge.name, 18, LEFT),
-    text(length, 0, gauge.value, 22, RIGHT),
-    rect([0, 13, length, 9], '#39414d'),
+    text(BAR_LENGTH, 0, gauge.value, 22, RIGHT),
+    rect([0, 13, BAR_LENGTH, 9], '#39414d'),
     gauge.bands.map(([from, to, colour]) => rect([xOf(from), 13, xOf(to) - xOf(from), 9], colour)),
     path(`M${xOf(gauge.value)} 19l-7 -14h14Z`, stroke('#07090d', 1.4, { fill: WHITE })),
   );
@@ -104,6 +110,19 @@ function trimIndicator(): Svg {
   );
 }
 
+/** Covers the CARB °F gauge with one that reads in its yellow band. */
+export function coldCarburetor(): { area: Rect; picture: Svg } {
+  const [x, y] = placeOf(CARB);
+  const area = { x: x - 8, y: y - 20, width: BAR_LENGTH + 16, height: 46 };
+  return {
+    area,
+    picture: layers(
+      rect([area.x, area.y, area.width, area.height], '#07090d'),
+      at(x, y, bar({ ...CARB, value: 28 })),
+    ),
+  };
+}
+
 export function engineBand(): Svg {
   return layers(
     rect([0, 0, WIDTH, ENGINE_BAND_HEIGHT], '#07090d'),
@@ -112,7 +131,7 @@ export function engineBand(): Svg {
       stroke('#7f93b5', 1.5),
     ),
     at(87, 102, dial(RPM)),
-    BARS.map((gauge, row) => at(187, 26 + row * 48, bar(gauge))),
+    BARS.map((gauge) => at(...placeOf(gauge), bar(gauge))),
     at(432, 26, trimIndicator()),
   );
 }

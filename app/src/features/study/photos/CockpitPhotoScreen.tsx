@@ -1,6 +1,7 @@
 import { formatDate } from '@checkride/core/time';
 import type { StaticScreenProps } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 
@@ -19,6 +20,7 @@ import { EmptyState } from '#ui/EmptyState.tsx';
 import { IconButton } from '#ui/IconButton.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
+import { Row } from '#ui/Stack.tsx';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 import { SharpImage } from '#ui/zoom/SharpImage.tsx';
@@ -69,13 +71,21 @@ function PhotoViewer({ photo }: { photo: CockpitPhoto }): ReactNode {
     navigation.popTo('CockpitPhotos');
   }, 'The photo could not be removed.');
 
+  const { run: share } = useAction(
+    () => files.share(photo.path, 'Cockpit photo'),
+    'The photo could not be shared.',
+  );
+
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <IconButton icon={Trash} label="Remove photo" tone="danger" onPress={remove} />
+        <Row gap="none">
+          <IconButton icon={Share} label="Share photo" onPress={share} />
+          <IconButton icon={Trash} label="Remove photo" tone="danger" onPress={remove} />
+        </Row>
       ),
     });
-  }, [navigation, remove]);
+  }, [navigation, share, remove]);
 
   if (damaged || uri.status === 'error') {
     return (
