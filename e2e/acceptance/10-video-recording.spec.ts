@@ -16,7 +16,7 @@ test('a recording is filed, plays after a reload, and is deleted', async ({ page
   await page.getByRole('radio', { name: 'Uncategorized' }).click();
   await expect(page.getByText('Nothing in Uncategorized')).toBeVisible();
   await page.getByRole('radio', { name: 'Walk-arounds' }).click();
-  await expect(tile(page, 'Preflight')).toHaveAccessibleName(/, 0:\d\d, [\d.]+ [KM]B,/);
+  await expect(tile(page, 'Preflight')).toHaveAccessibleName(/, [\d.]+ [KM]B, 0:\d\d$/);
   await expect(tile(page, 'Preflight').locator('img')).toHaveJSProperty('naturalWidth', 640);
 
   const video = await play(page, 'Preflight');

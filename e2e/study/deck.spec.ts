@@ -53,7 +53,7 @@ test('offline, a shuffled deck reopens where it was left, with its marks', async
   await expect(page.getByText('Write your own cards')).toBeVisible();
 
   await page.goto('/study');
-  await page.getByRole('button', { name: 'Powerplant, 10 cards, 1 known, 1 to review' }).click();
+  await page.getByRole('button', { name: 'Powerplant 10 cards 1 known, 1 to review' }).click();
   await expect(page.getByText('3/10')).toBeVisible();
   await expect(page.getByTestId('flashcard')).toHaveText(left);
   await expect(page.getByRole('checkbox', { name: 'Shuffle' })).toBeChecked();
@@ -62,7 +62,7 @@ test('offline, a shuffled deck reopens where it was left, with its marks', async
 test('choosing a certificate adds its own cards to the Oral Exam decks', async ({ page }) => {
   await page.goto('/study/oral-exam');
   const deck = page.getByRole('button', { name: /^Pilot Qualifications/ });
-  const size = async () => Number((await deck.getAttribute('aria-label')).match(/(\d+) cards/)[1]);
+  const size = async () => Number((await deck.innerText()).match(/(\d+) cards/)[1]);
   const forBoth = await size();
 
   await page.getByRole('radio', { name: 'Sport pilot' }).click();

@@ -38,5 +38,5 @@ test('leaving a half-written card asks first, and a double tap saves it once', a
   await expect(page.getByText('Card saved')).toBeVisible();
 
   await page.goto('/study/my-cards');
-  await expect(page.getByRole('button', { name: /^Avionics, 1 card,/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Avionics .* 1 card$/ })).toBeVisible();
 });

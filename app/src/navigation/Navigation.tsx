@@ -1,15 +1,21 @@
 import { createStaticNavigation, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 
+import { FocusRing } from '#ui/FocusRing.tsx';
 import type { Theme } from '#ui/theme/themes.ts';
 import { fonts } from '#ui/theme/tokens.ts';
 import { useTheme } from '#ui/theme/useTheme.ts';
 
+import { nearestState } from './nearestState.ts';
 import { Tabs } from './Tabs.tsx';
+
+// Phones do this by default. Without it, a browser's Tab key wanders through the covered tabs.
+enableScreens();
 
 const Container = createStaticNavigation(Tabs);
 
-const linking = { enabled: true, prefixes: ['checkride://'] };
+const linking = { enabled: true, prefixes: ['checkride://'], getStateFromPath: nearestState };
 
 const documentTitle = {
   formatter: (options?: { title?: string }) =>
@@ -34,6 +40,9 @@ function toNavigationTheme({ name, colors }: Theme): NavigationTheme {
 export function Navigation(): ReactNode {
   const theme = useTheme();
   return (
-    <Container linking={linking} documentTitle={documentTitle} theme={toNavigationTheme(theme)} />
+    <>
+      <FocusRing />
+      <Container linking={linking} documentTitle={documentTitle} theme={toNavigationTheme(theme)} />
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from './theme/makeStyles.ts';
 import { column, space } from './theme/tokens.ts';
 import { ToastHost } from './toast/ToastHost.tsx';
+import { useScreenFocus } from './useScreenFocus.ts';
 
 interface Props {
   /**
@@ -26,6 +27,7 @@ export function Screen({ layout = 'scroll', footer, scrollProps, children }: Pro
   const styles = useStyles();
   const headerHeight = useHeaderHeight();
   const focused = useIsFocused();
+  const main = useScreenFocus();
 
   return (
     <KeyboardAvoidingView
@@ -33,7 +35,13 @@ export function Screen({ layout = 'scroll', footer, scrollProps, children }: Pro
       keyboardVerticalOffset={headerHeight}
       style={styles.bleed}
     >
-      <SafeAreaView role="main" edges={['left', 'right']} style={styles.bleed}>
+      <SafeAreaView
+        ref={main}
+        role="main"
+        tabIndex={-1}
+        edges={['left', 'right']}
+        style={styles.bleed}
+      >
         <View style={styles.bleed}>
           {layout === 'scroll' ? (
             <ScrollView

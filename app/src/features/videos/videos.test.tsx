@@ -55,7 +55,7 @@ test('a recording is named, filed and played', async () => {
   await type('Name', 'Preflight');
   await press('Save');
 
-  await expectTiles('Preflight, 0:10, 8 MB');
+  await expectTiles('8 MB, 0:10');
   expect(screen.getByText('8 MB used')).toBeOnTheScreen();
   await press('Solo', 'radio');
   await press(/^Play Preflight/);
@@ -115,7 +115,7 @@ test('a clip that a crash left without a record is offered at the next start', a
   await screen.findByText('Your recording was kept');
   await press('Name it');
   await press('Save');
-  await expectTiles('0:10, 3 MB');
+  await expectTiles('3 MB, 0:10');
 });
 
 test.each([

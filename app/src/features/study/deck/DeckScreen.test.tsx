@@ -65,5 +65,5 @@ test('a mark that cannot be saved says so, stays on the card and works once ther
 test('a link to a deck that does not exist leads back to the menu', async () => {
   await renderApp('/study/deck/gone');
   await press('Back to Study');
-  expect(await screen.findByRole('button', { name: /^Limitations, 27 cards/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Limitations 27 cards/ })).toBeOnTheScreen();
 });

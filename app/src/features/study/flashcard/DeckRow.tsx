@@ -9,7 +9,7 @@ import { radius, space } from '#ui/theme/tokens.ts';
 import { Touchable } from '#ui/Touchable.tsx';
 
 import { countCards } from './countCards.ts';
-import { describeProgress, TallyBar } from './TallyBar.tsx';
+import { TallyBar } from './TallyBar.tsx';
 
 interface Props {
   name: string;
@@ -24,11 +24,7 @@ export function DeckRow({ name, progress, onPress, action }: Props): ReactNode {
   return (
     <ListGroup>
       <Row gap="none">
-        <Touchable
-          aria-label={`${name}, ${count}, ${describeProgress(progress)}`}
-          onPress={onPress}
-          style={styles.main}
-        >
+        <Touchable onPress={onPress} style={styles.main}>
           <Text strong>{name}</Text>
           <Row gap="md">
             <Stack grow>

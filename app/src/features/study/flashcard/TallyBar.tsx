@@ -22,7 +22,7 @@ export function TallyBar({ progress }: { progress: Progress }): ReactNode {
   const styles = useStyles();
   const { known, review, total } = progress;
   return (
-    <Row aria-hidden wrap>
+    <Row role="img" aria-label={describeProgress(progress)} wrap>
       {(['known', 'review'] as const).map((mark) => {
         const tone = progress[mark] > 0 ? MARKS[mark].tone : 'muted';
         return (

@@ -9,7 +9,7 @@ import { Text } from '#ui/Text.tsx';
 import { column, space } from '#ui/theme/tokens.ts';
 import { useFontScale } from '#ui/theme/useFontScale.ts';
 
-import { describeProgress, TallyBar, type Progress } from '../flashcard/TallyBar.tsx';
+import { TallyBar, type Progress } from '../flashcard/TallyBar.tsx';
 
 const MIN_COLUMN_WIDTH = 150;
 
@@ -32,18 +32,19 @@ function useTileBasis() {
 
 export function Tile({ icon, title, count, progress, onPress }: Props): ReactNode {
   const flexBasis = useTileBasis();
-  const label = `${title}, ${count}, ${describeProgress(progress)}`;
   return (
-    <Card aria-label={label} onPress={onPress} style={[styles.tile, { flexBasis }]}>
-      <Row spread>
-        <IconTile icon={icon} size={32} />
-        <Text variant="caption" tone="muted" style={styles.count}>
-          {count}
+    <Card onPress={onPress} style={[styles.tile, { flexBasis }]}>
+      <View style={styles.heading}>
+        <Text variant="small" strong style={styles.title}>
+          {title}
         </Text>
-      </Row>
-      <Text variant="small" strong style={styles.title}>
-        {title}
-      </Text>
+        <Row spread>
+          <IconTile icon={icon} size={32} />
+          <Text variant="caption" tone="muted" style={styles.count}>
+            {count}
+          </Text>
+        </Row>
+      </View>
       <TallyBar progress={progress} />
     </Card>
   );
@@ -56,6 +57,8 @@ export function TileGrid({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: { flexGrow: 1, gap: space.xs, padding: space.md },
+  // The title is drawn second, but a screen reader should say it first.
+  heading: { flexGrow: 1, flexDirection: 'column-reverse', gap: space.xs },
   count: { flexShrink: 1, textAlign: 'right' },
   title: { flexGrow: 1, marginTop: space.xs },
 });

@@ -38,7 +38,7 @@ test('a category is renamed only to a free name, and deleted only after a questi
 test('bad entries and a failed write keep what was typed', async () => {
   const storage = createFillableStorage();
   await openMyCards({ storage });
-  await press(/^Avionics, 2 cards/);
+  await press(/^Avionics .* 2 cards/);
   await press('Add card');
   await press('Save');
   await screen.findByText('Enter a question.');
@@ -62,7 +62,7 @@ test('bad entries and a failed write keep what was typed', async () => {
 
 test('a card is edited, deleted and brought back', async () => {
   await openMyCards();
-  await press(/^Avionics, 2 cards/);
+  await press(/^Avionics .* 2 cards/);
   await press(/7600/);
   await fill('Answer', '7500');
   await press('Save');

@@ -30,14 +30,10 @@ export function VideoTile({ video, onOptions }: Props): ReactNode {
   return (
     <View style={styles.cell}>
       <Card
-        aria-label={[`Play ${video.title}`, length, size, date].filter(Boolean).join(', ')}
+        aria-label={[`Play ${video.title}`, date, size, length].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('VideoPlayer', { videoId: video.id })}
         style={styles.card}
       >
-        <View>
-          <Thumbnail path={video.thumbnailPath} />
-          <View style={styles.length}>{length && <Badge label={length} tone="text" />}</View>
-        </View>
         <View style={styles.caption}>
           <Text variant="small" strong numberOfLines={2} style={styles.title}>
             {video.title}
@@ -45,6 +41,10 @@ export function VideoTile({ video, onOptions }: Props): ReactNode {
           <Text variant="caption" tone="muted" style={styles.facts}>
             {`${date}\n${size}`}
           </Text>
+        </View>
+        <View>
+          <Thumbnail path={video.thumbnailPath} />
+          <View style={styles.length}>{length && <Badge label={length} tone="text" />}</View>
         </View>
       </Card>
       <View style={styles.options}>
@@ -61,7 +61,8 @@ export function VideoTile({ video, onOptions }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: TILE_MARGIN },
-  card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  // The caption is drawn second, but comes first so that the label reads as the tile does.
+  card: { flexGrow: 1, flexDirection: 'column-reverse', gap: 0, padding: 0, overflow: 'hidden' },
   length: { position: 'absolute', right: space.sm, bottom: space.sm },
   caption: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
   title: { flexGrow: 1 },
