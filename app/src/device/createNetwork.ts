@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Network } from '#ports/Network.ts';
 
@@ -8,6 +9,10 @@ export function createNetwork(): Network {
   let online = true;
   NetInfo.addEventListener(({ isConnected }) => {
     online = isConnected !== false;
+  });
+  // A suspended iPhone hears nothing of a change, such as airplane mode ending after a flight.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') NetInfo.refresh().catch(console.warn);
   });
   return {
     isOnline: () => online,

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { usePorts } from './usePorts.ts';
 
@@ -8,18 +9,21 @@ export function useNow(period: number): number {
   const [now, setNow] = useState(clock.now);
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const schedule = (): void => {
-      timer = setTimeout(
-        () => {
-          setNow(clock.now());
-          schedule();
-        },
-        period - (clock.now() % period),
-      );
+    const schedule = () => setTimeout(renew, period - (clock.now() % period));
+    let timer = schedule();
+    function renew(): void {
+      setNow(clock.now());
+      clearTimeout(timer);
+      timer = schedule();
+    }
+    // Timers stand still while a phone sleeps, which would pass last night's METAR as current.
+    const waking = AppState.addEventListener('change', (state) => {
+      if (state === 'active') renew();
+    });
+    return () => {
+      clearTimeout(timer);
+      waking.remove();
     };
-    schedule();
-    return () => clearTimeout(timer);
   }, [clock, period]);
 
   return now;

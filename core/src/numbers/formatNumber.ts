@@ -5,6 +5,8 @@ interface NumberStyle {
   grouped?: boolean;
 }
 
+const MAX_DECIMALS = 10;
+
 // Building a formatter is slow on phones, where it crosses into the platform's own library.
 const formatters = new Map<string, Intl.NumberFormat>();
 
@@ -14,7 +16,7 @@ function formatterFor(locale: string, { decimals, grouped = true }: NumberStyle)
   if (!formatter) {
     formatter = new Intl.NumberFormat(locale, {
       minimumFractionDigits: decimals ?? 0,
-      maximumFractionDigits: decimals ?? 15,
+      maximumFractionDigits: decimals ?? MAX_DECIMALS,
       useGrouping: grouped,
     });
     formatters.set(key, formatter);
@@ -24,8 +26,9 @@ function formatterFor(locale: string, { decimals, grouped = true }: NumberStyle)
 
 /** Writes a number in the locale's way, so that `readNumber` reads it back. Never gives `-0.00`. */
 export function formatNumber(value: number, locale: string, style: NumberStyle = {}): string {
-  // Binary noise would round 0.635, held as 0.63499…, down.
-  const cleaned = Number(value.toPrecision(15));
-  const roundsToZero = Math.abs(cleaned) < 0.5 / 10 ** (style.decimals ?? 15);
-  return formatterFor(locale, style).format(roundsToZero ? 0 : cleaned);
+  const scale = 10 ** (style.decimals ?? MAX_DECIMALS);
+  // Rounded here, since Apple's formatter takes halves to the even digit. Without `toPrecision`,
+  // binary noise would round 0.635, held as 0.63499…, down.
+  const size = Math.round(Number((Math.abs(value) * scale).toPrecision(15))) / scale;
+  return formatterFor(locale, style).format(value < 0 && size > 0 ? -size : size);
 }

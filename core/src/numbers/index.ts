@@ -1,2 +1,2 @@
 export { formatNumber } from './formatNumber.ts';
-export { readNumber, type NumberReading } from './readNumber.ts';
+export { readNumber, usesDecimalComma, type NumberReading } from './readNumber.ts';

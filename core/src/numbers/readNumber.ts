@@ -33,6 +33,10 @@ function patternFor(decimalMark: string, groupMark: string): RegExp {
 const DECIMAL_POINT = { name: 'point', pattern: patternFor('.', ',') };
 const DECIMAL_COMMA = { name: 'comma', pattern: patternFor(',', '.') };
 
+export function usesDecimalComma(locale: string): boolean {
+  return formatNumber(0.5, locale).includes(',');
+}
+
 /**
  * The one reader for typed numbers. It follows the locale and never guesses: `1,320` is 1320 in
  * the US, and `29,92` is 29.92 in Germany but refused in the US.
@@ -42,7 +46,7 @@ export function readNumber(text: string, locale: string): NumberReading {
   if (typed === '') return { kind: 'empty' };
   if (!/\d/.test(typed)) return { kind: 'invalid', message: 'Enter a number.' };
 
-  const [local, foreign] = formatNumber(0.5, locale).includes(',')
+  const [local, foreign] = usesDecimalComma(locale)
     ? [DECIMAL_COMMA, DECIMAL_POINT]
     : [DECIMAL_POINT, DECIMAL_COMMA];
   const match = local.pattern.exec(typed);

@@ -1,4 +1,3 @@
-import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 
 import { createForumServices } from '#backend/createForumServices.ts';
@@ -14,12 +13,13 @@ import { createLocationService } from './createLocationService.ts';
 import { documents } from './documents.ts';
 import { files } from './files.ts';
 import { openDatabase } from './openDatabase.ts';
+import { readLocale } from './readLocale.ts';
 import { reminders } from './reminders.ts';
 import { secretStore } from './secretStore.ts';
 import { sharing } from './sharing.ts';
 
 export function createNativePorts(): Ports {
-  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+  const serverUrl = (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(/\/+$/, '');
   return {
     ...createForumServices({ serverUrl, secrets: secretStore }),
     camera,
@@ -33,7 +33,7 @@ export function createNativePorts(): Ports {
     sharing,
     speech,
     storage: createStorage(openDatabase),
-    system: { locale: getLocales()[0].languageTag, openSettings: () => Linking.openSettings() },
+    system: { locale: readLocale(), openSettings: () => Linking.openSettings() },
     weather: createWeatherService(serverUrl),
   };
 }

@@ -1,14 +1,11 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { press, type } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
 import { memoryWorld, ok } from '../../../../dev/testing/memoryWorld.ts';
-
-const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function open(link, world, { auth, forum } = world.device()) {
   return renderApp(link, { ports: { auth, forum, clock: world.clock } });

@@ -1,12 +1,9 @@
 import { describe, expect, test } from '@jest/globals';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { draftRouteSetting } from '#store/routes/draftRouteSetting.ts';
 import { readSetting, writeSetting } from '#store/settings/setting.ts';
+import { press, type } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
-
-const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 describe('converter', () => {
   test('the typed value stays the source through a swap', async () => {

@@ -1,11 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { BackHandler, Linking } from 'react-native';
 
 import { seedVideos } from '#store/videos/testing/seedVideos.ts';
 import { createManualCamera } from '#testing/createManualCamera.ts';
 import { createMemoryFiles } from '#testing/createMemoryFiles.ts';
+import { press, type } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
 jest.mock('expo-keep-awake', () => ({
@@ -13,9 +14,6 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
-const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const tiles = () =>
   screen.queryAllByRole('button', { name: /^Play / }).map(({ props }) => props.accessibilityLabel);
 const expectTiles = (...patterns) =>

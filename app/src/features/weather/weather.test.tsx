@@ -1,6 +1,8 @@
 import { refreshWeather } from '#store/weather/refreshWeather.ts';
 import { renderApp } from '#testing/renderApp.tsx';
+import { HOUR } from '@checkride/core/time';
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createSampleWeatherService } from '../../../../dev/standins/createSampleWeatherService.ts';
 
 const clock = { now: () => Date.parse('2027-03-12T18:05Z') };
@@ -97,4 +99,19 @@ test('a server that has no feed yet does not pass for "No TAF issued"', async ()
 test('a link to an unknown code says so', async () => {
   await open('/weather/QQQQ');
   expect(await screen.findByText('Airport not found')).toBeOnTheScreen();
+});
+
+test('a report is seen to be old as soon as the phone wakes', async () => {
+  let now = clock.now();
+  AppState.addEventListener.mockClear();
+  const ports = { clock: { now: () => now }, weather: answering({ outcome: 'unreachable' }) };
+  await open('/weather/KPAO', ports, cachePaloAlto);
+  await screen.findByText('340° true at 11 kt, gusts 17');
+  expect(screen.queryByText('Stale')).toBeNull();
+
+  now += 9 * HOUR;
+  await act(async () => {
+    for (const [, onChange] of [...AppState.addEventListener.mock.calls]) onChange('active');
+  });
+  expect(screen.getAllByText('Stale')).not.toHaveLength(0);
 });

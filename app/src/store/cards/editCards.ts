@@ -8,7 +8,7 @@ import { written } from '../written.ts';
 export async function recountCards(store: Store, categoryId: string): Promise<void> {
   const cardCount = await store.cards.count({ selector: { categoryId } }).exec();
   const category = await store.categories.findOne(categoryId).exec();
-  if (category?.cardCount !== cardCount) await category?.patch({ cardCount });
+  if (category?.cardCount !== cardCount) await category?.incrementalPatch({ cardCount });
 }
 
 async function requireCategory(store: Store, id: string): Promise<void> {

@@ -34,7 +34,7 @@ export async function createCategory(store: Store, typedName: string): Promise<C
 export async function renameCategory(store: Store, id: string, typedName: string): Promise<void> {
   const name = categoryNameSchema(await loadTakenNames(store, id)).parse(typedName);
   const category = await store.categories.findOne(id).exec(true);
-  await category.patch({ name, updatedAt: store.now() });
+  await category.incrementalPatch({ name, updatedAt: store.now() });
 }
 
 /** The category goes last, so that an interruption never leaves cards that nothing lists. */

@@ -34,6 +34,18 @@ describe('own categories', () => {
     expect((await loadCategories(store)).map(({ name }) => name)).toEqual(['Radios', 'Avionics']);
   });
 
+  it('are counted and renamed at the same moment without a conflict', async () => {
+    const store = await openTestStore();
+    const { id } = await seedCategory(store, 'Radios', ['a', 'b']);
+    const card = (question) => [{ question, answer: 'c' }];
+    await Promise.all([
+      addCards(store, id, card('One?')),
+      addCards(store, id, card('Two?')),
+      renameCategory(store, id, 'Avionics'),
+    ]);
+    expect(await loadCategories(store)).toMatchObject([{ name: 'Avionics', cardCount: 4 }]);
+  });
+
   it('take their own cards and marks with them, and nothing else', async () => {
     const store = await openTestStore();
     const doomed = await seedCategory(store, 'Doomed', ['a', 'b']);

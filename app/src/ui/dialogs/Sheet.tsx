@@ -24,6 +24,8 @@ interface Props {
   onClose: () => void;
   /** Holds typed text, which a stray tap outside must not throw away. */
   persistent?: boolean;
+  /** On iOS, giving this takes the sheet away, and it is called once the sheet has gone. */
+  onGone?: () => void;
   children: ReactNode;
 }
 
@@ -31,7 +33,7 @@ interface Props {
  * A modal panel, shown while mounted: at the foot of a phone, in the middle of a wider screen.
  * iOS shows one modal at a time, so close a sheet before opening another or a dialog.
  */
-export function Sheet({ title, onClose, persistent, children }: Props): ReactNode {
+export function Sheet({ title, onClose, persistent, onGone, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width > MAX_WIDTH;
@@ -43,7 +45,9 @@ export function Sheet({ title, onClose, persistent, children }: Props): ReactNod
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
+      visible={!onGone}
       onRequestClose={onClose}
+      onDismiss={onGone}
     >
       <View
         style={[StyleSheet.absoluteFill, styles.scrim]}

@@ -3,10 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { aircraftCards } from '#catalog/aircraftDecks.ts';
 import { markCard } from '#store/progress/markCard.ts';
+import { press } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
 import { createFillableStorage } from '../testing/createFillableStorage.ts';
-import { press } from '../testing/press.ts';
 
 const LIMITATIONS = '/study/deck/limitations';
 

@@ -4,9 +4,8 @@ import { screen, within } from '@testing-library/react-native';
 
 import { panel } from '#catalog/panel.ts';
 import { toRecords } from '#store/toRecords.ts';
+import { press as pressOne } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
-
-import { press as pressOne } from '../testing/press.ts';
 
 async function press(...names: string[]) {
   for (const name of names) await pressOne(name);

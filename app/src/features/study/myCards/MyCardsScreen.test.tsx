@@ -1,11 +1,11 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { seedCategory } from '#store/cards/testing/seedCategory.ts';
+import { press, type } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
 import { createFillableStorage } from '../testing/createFillableStorage.ts';
-import { press } from '../testing/press.ts';
 
 const openMyCards = (ports = {}) =>
   renderApp('/study/my-cards', {
@@ -13,19 +13,15 @@ const openMyCards = (ports = {}) =>
     seed: (store) => seedCategory(store, 'Avionics', ['7700', '7600']),
   });
 
-async function fill(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 test('a category is renamed only to a free name, and deleted only after a question', async () => {
   const { store } = await openMyCards();
   await press('Options for Avionics');
   await press('Rename');
-  await fill('Category name', 'fuel systems');
+  await type('Category name', 'fuel systems');
   await press('Save');
   await screen.findByText('A category with this name already exists.');
 
-  await fill('Category name', 'Radios');
+  await type('Category name', 'Radios');
   await press('Save');
   await press('Options for Radios');
   await press('Delete category');
@@ -43,14 +39,14 @@ test('bad entries and a failed write keep what was typed', async () => {
   await press('Save');
   await screen.findByText('Enter a question.');
 
-  await fill('Question', 'avionics 1?');
-  await fill('Answer', 'x'.repeat(1001));
+  await type('Question', 'avionics 1?');
+  await type('Answer', 'x'.repeat(1001));
   await screen.findByText('This category already has a card with this question.');
   await screen.findByText('Use 1,000 characters or fewer.');
   expect(screen.getByLabelText('Answer')).toHaveDisplayValue('x'.repeat(1001));
 
-  await fill('Question', 'VFR squawk?');
-  await fill('Answer', '1200');
+  await type('Question', 'VFR squawk?');
+  await type('Answer', '1200');
   storage.full = true;
   await press('Save');
   await screen.findByText('The card could not be saved. (disk full)');
@@ -64,7 +60,7 @@ test('a card is edited, deleted and brought back', async () => {
   await openMyCards();
   await press(/^Avionics .* 2 cards/);
   await press(/7600/);
-  await fill('Answer', '7500');
+  await type('Answer', '7500');
   await press('Save');
   await press(/7500/);
 

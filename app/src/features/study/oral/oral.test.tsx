@@ -9,10 +9,10 @@ import { speech } from '#device/speech.ts';
 import { latestOralSetting, readAloudSetting } from '#store/orals/oralSettings.ts';
 import { startOral } from '#store/orals/orals.ts';
 import { readSetting, writeSetting } from '#store/settings/setting.ts';
+import { press } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
 import { createFillableStorage } from '../testing/createFillableStorage.ts';
-import { press } from '../testing/press.ts';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 

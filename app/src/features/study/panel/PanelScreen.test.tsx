@@ -3,9 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 
 import { photoPicker } from '#device/photoPicker.ts';
+import { press } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
-
-import { press } from '../testing/press.ts';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),

@@ -8,9 +8,8 @@ import { reminders } from '#device/native/reminders.ts';
 import { recordAttempt } from '#store/attempts/recordAttempt.ts';
 import { recordReviews } from '#store/reviews/recordReviews.ts';
 import { loadStudyPlan, saveStudyPlan } from '#store/reviews/studyPlan.ts';
+import { press } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
-
-import { press } from '../testing/press.ts';
 
 const mockScheduled = [];
 jest.mock('expo-notifications', () => ({

@@ -2,10 +2,10 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
 import { seedCategory } from '#store/cards/testing/seedCategory.ts';
+import { press } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
 import { createFillableStorage } from '../testing/createFillableStorage.ts';
-import { press } from '../testing/press.ts';
 
 const ANSWERS = ['1200', '7500', '7600', '7700'];
 

@@ -1,12 +1,10 @@
 import { expect, test } from '@jest/globals';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { loadOwnCards } from '#store/cards/readOwnCards.ts';
 import { joined, pickedFile } from '#store/transfer/testing/transfer.ts';
+import { press } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
-
-const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 test('a file is previewed with its problems, and imported with its sides swapped', async () => {
   const documents = { pick: async () => pickedFile('62 KIAS;VY?\n57 KIAS;\n', 'Speeds.csv') };

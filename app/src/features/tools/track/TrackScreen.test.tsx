@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { press, type } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 import { fixAt, TAKEOFF } from '../../../../../core/src/track/testing/fixAt.ts';
 import { createManualLocation } from '../../../../../dev/standins/createManualLocation.ts';
@@ -9,9 +10,6 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: async () => {},
 }));
-
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function takeOff() {
   let now = TAKEOFF;

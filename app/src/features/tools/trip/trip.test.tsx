@@ -1,18 +1,18 @@
 import { HOUR } from '@checkride/core/time';
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readSetting, writeSetting } from '#store/settings/setting.ts';
 import { BLANK_RUNWAY, tripSetting } from '#store/trip/tripSetting.ts';
+import { press, type } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
 import { createSampleWeatherService } from '../../../../../dev/standins/createSampleWeatherService.ts';
 import { createFillableStorage } from '../../study/testing/createFillableStorage.ts';
-import { press } from '../../study/testing/press.ts';
 
 async function fill(values) {
   for (const [label, text] of Object.entries(values)) {
-    await fireEvent.changeText(await screen.findByLabelText(label), text);
+    await type(label, text);
   }
 }
 

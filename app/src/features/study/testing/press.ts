@@ -1,6 +1,0 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
-/** Presses a control once it is there and enabled. */
-export async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
