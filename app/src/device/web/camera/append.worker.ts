@@ -16,8 +16,7 @@ interface WorkerFileHandle extends FileSystemFileHandle {
 
 const toWrites = createIndexer();
 
-async function append({ path, chunk }: AppendRequest): Promise<void> {
-  const content = new Uint8Array(await chunk.arrayBuffer());
+async function append({ path, content }: AppendRequest): Promise<void> {
   const handle = (await fileHandle(path, { create: true })) as WorkerFileHandle;
   const file = await handle.createSyncAccessHandle();
   const size = file.getSize();

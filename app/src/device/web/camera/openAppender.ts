@@ -1,6 +1,6 @@
 export interface AppendRequest {
   path: string;
-  chunk: Blob;
+  content: Uint8Array;
 }
 
 interface Appender {
@@ -29,8 +29,11 @@ export function openAppender(path: string): Appender {
 
   return {
     async append(chunk) {
+      // A blob's memory is freed only when the page collects garbage, which blobs do not prompt.
+      // Reading it here, and sending the worker a copy, does.
+      const content = new Uint8Array(await chunk.arrayBuffer());
       if (!failure) {
-        worker.postMessage({ path, chunk } satisfies AppendRequest);
+        worker.postMessage({ path, content } satisfies AppendRequest);
         await new Promise<void>((resolve) => (answer = resolve));
       }
       if (failure) throw failure;
