@@ -86,6 +86,8 @@ test('the plan says how many minutes would do, and follows the calendar', async 
 
   await openOn(page, '2030-01-17');
   await expect(todayCard(page)).toContainText('Checkride today');
+  await button(todayCard(page), 'Exam Day').click();
+  await expect(page.getByText(/^0 of \d+ ready$/)).toBeVisible();
   await openOn(page, '2030-01-18');
   await expect(todayCard(page)).toContainText('Your date has passed');
 });

@@ -53,6 +53,7 @@ test('an Anki package is imported, and a backup carries it to another device', a
   await expect(page.getByText('1 card imported')).toBeVisible();
   await page.goto('/study/backup');
   const backup = await download(page, 'Back up');
+  await expect(page.getByText('Backup made')).toBeVisible();
 
   const other = await browser.newPage();
   await other.goto('/study/backup');

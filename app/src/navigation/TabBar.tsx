@@ -22,8 +22,13 @@ const ICONS: Record<string, Glyph> = {
   Forum: MessagesSquare,
 };
 
-/** Video takes the whole screen, and a stray tap on a tab would end a recording. */
-const FULL_SCREEN_ROUTES = new Set<string | undefined>(['VideoRecorder', 'VideoPlayer']);
+/** These need the whole screen, and a stray tap on a tab would spoil a recording or a timed drill. */
+const FULL_SCREEN_ROUTES = new Set<string | undefined>([
+  'VideoRecorder',
+  'VideoPlayer',
+  'FlyEmergency',
+  'FindControl',
+]);
 
 /** Below this height, as on a phone held sideways, labels go beside their icons. */
 const SHORT_SCREEN = 480;

@@ -14,7 +14,7 @@ export const cockpitScreens = {
       async () => (await import('#features/study/memory/MemoryItemScreen.tsx')).MemoryItemScreen,
     ),
     linking: 'memory/:procedureId',
-    options: { title: 'Memory Item', ...swipesOfItsOwn },
+    options: { title: 'Memory item', ...swipesOfItsOwn },
   },
   Panel: {
     screen: lazyScreen(
@@ -29,7 +29,7 @@ export const cockpitScreens = {
         (await import('#features/study/photos/CockpitPhotosScreen.tsx')).CockpitPhotosScreen,
     ),
     linking: 'panel/photos',
-    options: { title: 'My Cockpit Photos' },
+    options: { title: 'My cockpit photos' },
   },
   CockpitPhoto: {
     screen: lazyScreen(
@@ -37,21 +37,21 @@ export const cockpitScreens = {
         (await import('#features/study/photos/CockpitPhotoScreen.tsx')).CockpitPhotoScreen,
     ),
     linking: 'panel/photos/:photoId',
-    options: { title: 'Cockpit Photo', ...swipesOfItsOwn },
+    options: { title: 'Cockpit photo', ...swipesOfItsOwn },
   },
   Drills: {
     screen: lazyScreen(
       async () => (await import('#features/study/drills/DrillsScreen.tsx')).DrillsScreen,
     ),
     linking: 'drills',
-    options: { title: 'Drills' },
+    options: { title: 'Cockpit Drills' },
   },
   FindControl: {
     screen: lazyScreen(
       async () => (await import('#features/study/drills/FindControlScreen.tsx')).FindControlScreen,
     ),
     linking: 'drills/find',
-    options: { title: 'Find the Control' },
+    options: { title: 'Find the control' },
   },
   FlyEmergency: {
     screen: lazyScreen(
@@ -59,7 +59,7 @@ export const cockpitScreens = {
         (await import('#features/study/drills/FlyEmergencyScreen.tsx')).FlyEmergencyScreen,
     ),
     linking: 'drills/fly/:procedureId/:scope',
-    options: { title: 'Fly the Emergency' },
+    options: { title: 'Fly the emergency' },
   },
   Recite: {
     screen: lazyScreen(

@@ -9,6 +9,7 @@ import { ListGroup } from '#ui/ListGroup.tsx';
 import { ListRow } from '#ui/ListRow.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
+import { Text } from '#ui/Text.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { ProcedureList } from '../memory/ProcedureList.tsx';
@@ -18,6 +19,10 @@ const DRILLS = [
   { value: 'FlyEmergency', label: 'Fly the emergency' },
   { value: 'Recite', label: 'Recite' },
 ] as const;
+const HOW = {
+  FlyEmergency: 'Work each control on the panel against the clock.',
+  Recite: 'Say each step aloud, then check it.',
+};
 const SCOPES = [
   { value: 'memory', label: 'Memory steps only' },
   { value: 'full', label: 'In full' },
@@ -42,6 +47,9 @@ export function DrillsScreen(): ReactNode {
       <Section title="Emergencies">
         <ChoiceGroup label="Drill" choices={DRILLS} value={drill} onChange={setDrill} />
         <ChoiceGroup label="Steps" choices={SCOPES} value={scope} onChange={setScope} />
+        <Text variant="caption" tone="muted">
+          {HOW[drill]}
+        </Text>
         <ProcedureList onChoose={({ id }) => start(id)} />
       </Section>
     </Screen>

@@ -1,5 +1,6 @@
 import { findQuestions, type Region, summarizeRound } from '@checkride/core/drills';
 import { type ReactNode, useState } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { panel } from '#catalog/panel.ts';
 import { Screen } from '#ui/Screen.tsx';
@@ -13,7 +14,11 @@ import { useDrillRecord } from './useDrillRecord.ts';
 
 export function FindControlScreen(): ReactNode {
   const [round, setRound] = useState(0);
-  return <Round key={round} onAgain={() => setRound(round + 1)} />;
+  return (
+    <SafeAreaView edges={['bottom']} style={{ flex: 1 }}>
+      <Round key={round} onAgain={() => setRound(round + 1)} />
+    </SafeAreaView>
+  );
 }
 
 function Round({ onAgain }: { onAgain: () => void }): ReactNode {

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Screen } from '#ui/Screen.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
@@ -13,14 +14,16 @@ export function FlyEmergencyScreen({ route }: StaticScreenProps<DrillParams>): R
   const { procedure, scope, runKey, again } = useChosenDrill(route.params);
   if (!procedure) return <ProcedureNotFound />;
   return (
-    <Screen layout="bleed">
-      <EmergencyDrill
-        key={runKey}
-        procedure={procedure}
-        scope={scope}
-        onAgain={again}
-        onDone={() => navigation.goBack()}
-      />
-    </Screen>
+    <SafeAreaView edges={['bottom']} style={{ flex: 1 }}>
+      <Screen layout="bleed">
+        <EmergencyDrill
+          key={runKey}
+          procedure={procedure}
+          scope={scope}
+          onAgain={again}
+          onDone={() => navigation.goBack()}
+        />
+      </Screen>
+    </SafeAreaView>
   );
 }

@@ -13,9 +13,9 @@ import { type ReactNode, useState } from 'react';
 import { Banner } from '#ui/Banner.tsx';
 import { Button } from '#ui/Button.tsx';
 import { Screen } from '#ui/Screen.tsx';
-import { Row } from '#ui/Stack.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
+import { SelfMark } from '../flashcard/SelfMark.tsx';
 import { ChecklistText } from '../memory/ChecklistText.tsx';
 import { ProcedureNotFound } from '../memory/ProcedureNotFound.tsx';
 import { DrillResult } from './DrillResult.tsx';
@@ -69,17 +69,10 @@ function Recital({ procedure, scope, onAgain }: RecitalProps): ReactNode {
   }
 
   const footer = revealed ? (
-    <Row wrap>
-      <Button
-        label="Missed it"
-        variant="outlined"
-        tone="caution"
-        size="answer"
-        grow
-        onPress={() => mark(false)}
-      />
-      <Button label="Had it" tone="success" size="answer" grow onPress={() => mark(true)} />
-    </Row>
+    <SelfMark
+      wrong={{ label: 'Missed it', onPress: () => mark(false) }}
+      right={{ label: 'Had it', onPress: () => mark(true) }}
+    />
   ) : (
     <Button label="Reveal" size="answer" onPress={() => setRevealed(true)} />
   );

@@ -33,8 +33,9 @@ export function promptFor(procedure: Procedure, flight: Flight): PromptProps {
     return {
       tone: 'caution',
       icon: Warning,
-      lead: 'Emergency. Touch the panel or the tray.',
+      lead: 'Emergency. What do you do first?',
       message: procedure.situation,
+      detail: 'Touch a control on the panel, or a button below.',
     };
 
   const next = nextCue(flight);

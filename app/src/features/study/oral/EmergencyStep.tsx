@@ -25,9 +25,7 @@ export function EmergencyStep({ question, heading, onAnswer }: StepProps<'emerge
     );
   }
   return (
-    <Screen
-      footer={<Button label="Fly it" tone="danger" size="answer" onPress={() => setFlying(true)} />}
-    >
+    <Screen footer={<Button label="Fly it" size="answer" onPress={() => setFlying(true)} />}>
       {heading}
       <Text tone="muted">Show the examiner on the panel what you would do.</Text>
       <Button label="I don’t know" variant="plain" onPress={() => onAnswer(UNANSWERED)} />

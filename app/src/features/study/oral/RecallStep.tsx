@@ -1,11 +1,8 @@
 import { gradeRecall } from '@checkride/core/oral';
-import Check from 'lucide-react-native/icons/check';
 import Speech from 'lucide-react-native/icons/speech';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '#ui/Button.tsx';
 import { Card } from '#ui/Card.tsx';
 import { CheckRow } from '#ui/CheckRow.tsx';
 import { IconTile } from '#ui/IconTile.tsx';
@@ -13,9 +10,9 @@ import { ListGroup } from '#ui/ListGroup.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
 import { SourceNote } from '#ui/SourceNote.tsx';
-import { Row } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 
+import { SelfMark } from '../flashcard/SelfMark.tsx';
 import type { StepProps } from './StepProps.ts';
 
 export function RecallStep({ question, heading, onAnswer }: StepProps<'recall'>): ReactNode {
@@ -31,27 +28,18 @@ export function RecallStep({ question, heading, onAnswer }: StepProps<'recall'>)
     <Screen
       // The marks wait, disabled, in their own place: a double tap must not mark an unseen answer.
       footer={
-        <Row wrap>
-          <Button
-            label={ticked.length === 0 ? 'Missed it' : 'Only part'}
-            icon={X}
-            variant="outlined"
-            tone="danger"
-            size="answer"
-            grow
-            disabled={!revealed || ticked.length === keyPoints.length}
-            onPress={() => onAnswer(gradeRecall(question, ticked))}
-          />
-          <Button
-            label="Said it all"
-            icon={Check}
-            tone="success"
-            size="answer"
-            grow
-            disabled={!revealed}
-            onPress={() => onAnswer(gradeRecall(question, keyPoints))}
-          />
-        </Row>
+        <SelfMark
+          wrong={{
+            label: ticked.length === 0 ? 'Missed it' : 'Only part',
+            disabled: !revealed || ticked.length === keyPoints.length,
+            onPress: () => onAnswer(gradeRecall(question, ticked)),
+          }}
+          right={{
+            label: 'Said it all',
+            disabled: !revealed,
+            onPress: () => onAnswer(gradeRecall(question, keyPoints)),
+          }}
+        />
       }
     >
       {heading}
@@ -82,7 +70,9 @@ export function RecallStep({ question, heading, onAnswer }: StepProps<'recall'>)
       )}
       {revealed && (
         <Card>
-          <Text strong>{answer}</Text>
+          <Text strong tone="action">
+            {answer}
+          </Text>
           <Text variant="small">{why}</Text>
           <SourceNote source={sources.join('; ')} />
         </Card>

@@ -26,7 +26,7 @@ export function TaskResultCard({ task, onShowWorking }: Props): ReactNode {
         <Stack key={question.id} gap="sm">
           <Divider />
           <Text variant="small">{question.prompt}</Text>
-          <Text variant="small" strong>
+          <Text strong tone="action">
             {rightAnswer}
           </Text>
           {note !== '' && (

@@ -60,7 +60,9 @@ export function StudyPlanForm({ saved }: { saved: StudyPlan }): ReactNode {
 
   return (
     <Screen footer={<Button label="Save" busy={save.pending} onPress={save.run} />}>
-      <Text tone="muted">All of this is optional.</Text>
+      <Text tone="muted">
+        Each day’s cards and drills are picked to fit this plan. All of it is optional.
+      </Text>
       <form.Field name="certificate">
         {({ state, handleChange }) => (
           <Stack gap="xs">

@@ -7,6 +7,7 @@ import { Button } from '#ui/Button.tsx';
 import { EmptyState } from '#ui/EmptyState.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
+import { Row } from '#ui/Stack.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 const loadDrill = () => import('../drills/EmergencyDrill.tsx');
@@ -38,19 +39,27 @@ export function DrillTurn({ progress, procedure, onDone, onSkip }: Props): React
       </Loaded>
     </Screen>
   ) : (
-    <Screen layout="fill">
+    <Screen
+      layout="fill"
+      footer={
+        <Row wrap>
+          <Button
+            label="Read it first"
+            variant="outlined"
+            size="answer"
+            grow
+            onPress={() => navigation.navigate('MemoryItem', { procedureId: procedure.id })}
+          />
+          <Button label="Fly it" size="answer" grow onPress={() => setFlying(true)} />
+        </Row>
+      }
+    >
       {progress}
       <EmptyState
         icon={Siren}
         title={procedure.title}
         message="Emergency drill: fly it on the panel."
       >
-        <Button label="Fly it" size="answer" onPress={() => setFlying(true)} />
-        <Button
-          label="Read it first"
-          variant="outlined"
-          onPress={() => navigation.navigate('MemoryItem', { procedureId: procedure.id })}
-        />
         <Button label="Skip" variant="plain" onPress={onSkip} />
       </EmptyState>
     </Screen>

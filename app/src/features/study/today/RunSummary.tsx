@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '#ui/Button.tsx';
 import { EmptyState } from '#ui/EmptyState.tsx';
 import { Screen } from '#ui/Screen.tsx';
+import { Row } from '#ui/Stack.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import type { Answer } from './useTodayRun.ts';
@@ -18,12 +19,17 @@ interface Props {
 export function RunSummary({ progress, answers, onMore }: Props): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <Screen layout="fill">
+    <Screen
+      layout="fill"
+      footer={
+        <Row wrap>
+          <Button label={`${EXTRA_MINUTES} min more`} variant="outlined" grow onPress={onMore} />
+          <Button label="See readiness" grow onPress={() => navigation.replace('Readiness')} />
+        </Row>
+      }
+    >
       {progress}
-      <EmptyState icon={CircleCheck} title="Done for today" message={summarize(answers)}>
-        <Button label="See readiness" onPress={() => navigation.replace('Readiness')} />
-        <Button label={`Study ${EXTRA_MINUTES} more minutes`} variant="outlined" onPress={onMore} />
-      </EmptyState>
+      <EmptyState icon={CircleCheck} title="Done for today" message={summarize(answers)} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { describeCountdown, EXTRA_MINUTES, timeLeft, type TimeLeft } from '@chec
 import { MINUTE } from '@checkride/core/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -37,6 +38,8 @@ export function TodayCard(): ReactNode {
   useRenewedReminders(goal, now, done);
 
   const note = goal && time && describeToday(goal, time, minutesNeeded);
+  // From the eve of the checkride, the papers matter more than the plan.
+  const isExamNear = time?.days === 0 || time?.days === 1;
   const scale = Math.min(MAX_SCALE, useFontScale());
   const noteLines = scale > 1 ? 3 : 2;
 
@@ -79,13 +82,23 @@ export function TodayCard(): ReactNode {
           grow
           onPress={() => navigation.navigate('Readiness')}
         />
-        <Button
-          label="Plan"
-          icon={CalendarDays}
-          variant="plain"
-          grow
-          onPress={() => navigation.navigate('StudyPlan')}
-        />
+        {isExamNear ? (
+          <Button
+            label="Exam Day"
+            icon={ClipboardCheck}
+            variant="plain"
+            grow
+            onPress={() => navigation.navigate('ExamDay')}
+          />
+        ) : (
+          <Button
+            label="Plan"
+            icon={CalendarDays}
+            variant="plain"
+            grow
+            onPress={() => navigation.navigate('StudyPlan')}
+          />
+        )}
       </Row>
     </Card>
   );

@@ -1,8 +1,9 @@
 import { dayOf } from '@checkride/core/calendar';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Download from 'lucide-react-native/icons/download';
-import FileCheck from 'lucide-react-native/icons/file-check';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Plane from 'lucide-react-native/icons/plane';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 
@@ -14,6 +15,7 @@ import { Button } from '#ui/Button.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
 import { ListRow } from '#ui/ListRow.tsx';
 import { Screen } from '#ui/Screen.tsx';
+import { Section } from '#ui/Section.tsx';
 import { Text } from '#ui/Text.tsx';
 import { useToast } from '#ui/toast/useToast.ts';
 import { useAction } from '#ui/useAction.ts';
@@ -32,14 +34,15 @@ export function BackupScreen(): ReactNode {
   const toast = useToast();
   const job = useJob();
   const [backup, setBackup] = useState<CheckedBackup>();
+  const [savedAs, setSavedAs] = useState<string>();
 
   const save = (): void =>
-    job.start(SAVING, (pace) =>
-      documents.save(
-        { name: `checkride-backup-${dayOf(store.now())}.jsonl`, mimeType: 'application/jsonl' },
-        writeBackup(store, pace),
-      ),
-    );
+    job.start(SAVING, async (pace) => {
+      const name = `checkride-backup-${dayOf(store.now())}.jsonl`;
+      setSavedAs(undefined);
+      await documents.save({ name, mimeType: 'application/jsonl' }, writeBackup(store, pace));
+      setSavedAs(name);
+    });
 
   const choose = useAction(async () => {
     const file = await documents.pick();
@@ -87,23 +90,42 @@ export function BackupScreen(): ReactNode {
         Your data lives only on this device. A backup is one file that you keep, and can restore on
         any phone or browser.
       </Text>
-      <ListGroup>
-        <ListRow
-          icon={FileCheck}
-          title="In the file"
-          detail="Your cards, progress, review log, quiz and drill results, routes, saved tracks, airplane and settings."
+      {savedAs && (
+        // A share sheet does not say whether the file was kept.
+        <Banner
+          tone="success"
+          title="Backup made"
+          message={`Make sure that ${savedAs} is kept somewhere other than this device.`}
         />
-        <ListRow
-          icon={Video}
-          title="Shared separately"
-          detail="Videos and cockpit photos are not in it. Share each from its own screen."
-        />
-        <ListRow
-          icon={KeyRound}
-          title="No sign-in secrets"
-          detail="Your forum account stays on the server. Sign in again on a new device."
-        />
-      </ListGroup>
+      )}
+      <Section title="In a backup">
+        <ListGroup>
+          <ListRow
+            icon={GraduationCap}
+            title="Your study"
+            detail="Cards, progress, results and settings"
+          />
+          <ListRow
+            icon={Plane}
+            title="Your flying"
+            detail="Routes, saved tracks and your airplane"
+          />
+        </ListGroup>
+      </Section>
+      <Section title="Not in a backup">
+        <ListGroup>
+          <ListRow
+            icon={Video}
+            title="Videos and cockpit photos"
+            detail="Share each from its own screen"
+          />
+          <ListRow
+            icon={MessagesSquare}
+            title="Your forum account"
+            detail="Sign in again on a new device"
+          />
+        </ListGroup>
+      </Section>
     </Screen>
   );
 }

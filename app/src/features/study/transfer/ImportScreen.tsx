@@ -134,6 +134,7 @@ export function ImportScreen(): ReactNode {
       <TextField
         label="Or paste cards"
         hint="From Quizlet’s Export or a spreadsheet: one card to a line, question first."
+        placeholder={'First question, its answer\nSecond question, its answer'}
         multiline
         numberOfLines={8}
         autoCapitalize="none"

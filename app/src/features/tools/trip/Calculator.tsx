@@ -4,9 +4,10 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '#ui/Button.tsx';
 import { Screen } from '#ui/Screen.tsx';
-import { Stack } from '#ui/Stack.tsx';
+import { Row, Stack } from '#ui/Stack.tsx';
 import { UnsavedBanner } from '#ui/UnsavedBanner.tsx';
 
+import { NextPartButton } from './NextPartButton.tsx';
 import { WorksheetView } from './WorksheetView.tsx';
 
 interface Props {
@@ -32,12 +33,16 @@ export function Calculator({ sheet, chart, onInvalid, retrySave, children }: Pro
         <>
           {retrySave && <UnsavedBanner onRetry={retrySave} />}
           {result ? (
-            <Button
-              label="Change the figures"
-              icon={Pencil}
-              variant="outlined"
-              onPress={() => setEditing(true)}
-            />
+            <Row wrap>
+              <Button
+                label="Change the figures"
+                icon={Pencil}
+                variant="outlined"
+                grow
+                onPress={() => setEditing(true)}
+              />
+              <NextPartButton />
+            </Row>
           ) : (
             <Button label="Work it out" onPress={sheet ? () => setEditing(false) : onInvalid} />
           )}

@@ -1,17 +1,6 @@
-import {
-  TRANSCRIPTION_NOTICE,
-  tripPage,
-  workLoading,
-  workNavLog,
-  workRunway,
-  type Trip,
-} from '@checkride/core/trip';
+import { TRANSCRIPTION_NOTICE, tripPage, type Trip } from '@checkride/core/trip';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Compass from 'lucide-react-native/icons/compass';
-import PlaneLanding from 'lucide-react-native/icons/plane-landing';
-import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import Printer from 'lucide-react-native/icons/printer';
-import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 
 import { usePorts } from '#ports/usePorts.ts';
@@ -33,39 +22,8 @@ import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 import { FindingRow } from '#ui/worksheet/FindingRow.tsx';
 
+import { TRIP_PARTS } from './tripParts.ts';
 import { useTrip } from './useTrip.ts';
-
-/** The log comes first, because it gives weight and balance its trip fuel. */
-const PARTS = [
-  {
-    screen: 'TripLog',
-    icon: Compass,
-    title: 'Navigation log',
-    purpose: 'Headings, times and fuel',
-    work: workNavLog,
-  },
-  {
-    screen: 'TripLoading',
-    icon: Scale,
-    title: 'Weight and balance',
-    purpose: 'Every limit, and the most fuel',
-    work: workLoading,
-  },
-  {
-    screen: 'TripTakeoff',
-    icon: PlaneTakeoff,
-    title: 'Takeoff',
-    purpose: 'Distance against the runway',
-    work: (trip: Trip) => workRunway(trip, 'takeoff'),
-  },
-  {
-    screen: 'TripLanding',
-    icon: PlaneLanding,
-    title: 'Landing',
-    purpose: 'Distance against the runway',
-    work: (trip: Trip) => workRunway(trip, 'landing'),
-  },
-] as const;
 
 export function TripScreen(): ReactNode {
   return <Loaded value={useTrip()}>{({ trip }) => <Overview trip={trip} />}</Loaded>;
@@ -77,7 +35,7 @@ function Overview({ trip }: { trip: Trip }): ReactNode {
   const store = useStore();
   const toast = useToast();
   const hasRoomForIcons = useFontScale() < 1.5;
-  const parts = PARTS.map((part) => ({ ...part, sheet: part.work(trip).value?.sheet }));
+  const parts = TRIP_PARTS.map((part) => ({ ...part, sheet: part.work(trip).value?.sheet }));
   const started = parts.some(({ sheet }) => sheet);
 
   const print = useAction(
@@ -107,6 +65,9 @@ function Overview({ trip }: { trip: Trip }): ReactNode {
         />
       }
     >
+      <Text tone="muted">
+        Work the examiner’s trip in four parts, then print it to bring along.
+      </Text>
       <Stack gap="sm">
         {parts.map(({ screen, icon, title, purpose, sheet }) => (
           <Card key={screen} onPress={() => navigation.navigate(screen)}>

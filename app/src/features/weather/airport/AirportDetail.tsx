@@ -15,7 +15,7 @@ import { useAppNavigation } from '#ui/useAppNavigation.ts';
 import { runwayEnds, type Airport, type AirportDirectory } from '@checkride/core/airports';
 import { magneticVariation } from '@checkride/core/geo';
 import { DAY, MINUTE } from '@checkride/core/time';
-import { decodeMetar, reportFor, runwayWinds } from '@checkride/core/weather';
+import { decodeMetar, formatFeet, reportFor, runwayWinds } from '@checkride/core/weather';
 import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 import { DataCredit } from '../DataCredit.tsx';
@@ -80,7 +80,7 @@ export function AirportDetail({ airport, directory }: Props): ReactNode {
         <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
           {airport.name}
         </Text>
-        <Text tone="muted">{directory.placeOf(airport)}</Text>
+        <Text tone="muted">{`${directory.placeOf(airport)} · Elevation ${formatFeet(airport.elevationFt)}`}</Text>
       </Stack>
       <Loaded value={cached}>
         {() =>

@@ -37,7 +37,7 @@ export function ProblemBanner({ problem, weather, now, onRetry }: Props): ReactN
     />
   ) : (
     <Banner tone="caution" title={withCache ?? title} message={message}>
-      <Button variant="outlined" label="Try again" onPress={onRetry} />
+      <Button variant="outlined" label="Retry" onPress={onRetry} />
     </Banner>
   );
 }
