@@ -77,7 +77,7 @@ test('an oral is sat offline, resumed after a restart, and debriefed', async ({ 
   await button(page, 'Share').tap();
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Reread: ');
 
-  await button(page, 'Practice the missed cards').tap();
+  await button(page, 'Practice missed cards').tap();
   await expect(page.getByText('1/1', { exact: true })).toBeVisible();
 });
 

@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { Card } from './Card.tsx';
+import { FirstLine } from './FirstLine.tsx';
 import { Icon, type Glyph } from './Icon.tsx';
 import { Row, Stack } from './Stack.tsx';
 import { Text } from './Text.tsx';
@@ -27,7 +28,9 @@ export function Banner({ tone = 'action', icon, title, message, children }: Prop
   return (
     <Card style={{ padding: space.md, borderColor: colors[tone] }}>
       <Row gap="md" role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
-        <Icon icon={icon ?? ICONS[tone]} tone={tone} size={20} />
+        <FirstLine of={title ? 'body' : 'small'}>
+          <Icon icon={icon ?? ICONS[tone]} tone={tone} size={20} />
+        </FirstLine>
         <Stack gap="none" grow>
           {title ? (
             <Text strong tone={tone}>

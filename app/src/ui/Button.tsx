@@ -7,6 +7,9 @@ import { radius, space, touch } from './theme/tokens.ts';
 import { useTheme } from './theme/useTheme.ts';
 import { Touchable } from './Touchable.tsx';
 
+/** Any larger, and a footer of two buttons would leave a small phone little room for the rest. */
+const MAX_FONT_SCALE = 1.5;
+
 interface Props {
   label: string;
   onPress: () => void;
@@ -55,6 +58,7 @@ export function Button({
         strong
         center
         tone={ink}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

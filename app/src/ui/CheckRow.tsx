@@ -3,6 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FirstLine } from './FirstLine.tsx';
 import { Icon } from './Icon.tsx';
 import { Stack } from './Stack.tsx';
 import { Text } from './Text.tsx';
@@ -35,7 +36,9 @@ export function CheckRow({
       onPress={() => onChange(!checked)}
       style={styles.row}
     >
-      <Icon icon={checked ? SquareCheck : Square} tone={checked ? 'action' : 'muted'} size={24} />
+      <FirstLine of="body">
+        <Icon icon={checked ? SquareCheck : Square} tone={checked ? 'action' : 'muted'} size={24} />
+      </FirstLine>
       <Stack gap="none" grow>
         <Text>{label}</Text>
         {detail ? (

@@ -14,6 +14,8 @@ interface Props {
   role?: 'checkbox' | 'radio';
   disabled?: boolean;
   grow?: boolean;
+  /** The width to grow from, in place of its label's. */
+  basis?: number;
 }
 
 /** A small control that is on or off. */
@@ -23,6 +25,7 @@ export function Chip({
   icon,
   role = 'checkbox',
   grow,
+  basis,
   ...props
 }: Props): ReactNode {
   const styles = useStyles();
@@ -32,7 +35,7 @@ export function Chip({
       {...props}
       role={role}
       aria-checked={selected}
-      style={[styles.chip, selected && styles.selected, grow && styles.grow]}
+      style={[styles.chip, selected && styles.selected, grow && styles.grow, { flexBasis: basis }]}
     >
       {icon && <Icon icon={icon} tone={tone} size={18} />}
       <Text variant="small" strong center tone={tone} style={styles.label}>

@@ -2,6 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Chip } from './Chip.tsx';
 import { Row } from './Stack.tsx';
+import { useFontScale } from './theme/useFontScale.ts';
+
+/** Two choices share a row equally, until each would have less than this. */
+const NARROWEST_HALF = 120;
 
 export interface Choice<Value> {
   value: Value;
@@ -18,6 +22,7 @@ interface Props<Value> {
 
 /** One of a few choices, all in view. */
 export function ChoiceGroup<Value>({ label, choices, value, onChange }: Props<Value>): ReactNode {
+  const half = NARROWEST_HALF * useFontScale();
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {choices.map((choice) => (
@@ -25,6 +30,7 @@ export function ChoiceGroup<Value>({ label, choices, value, onChange }: Props<Va
           key={choice.label}
           role="radio"
           grow
+          basis={choices.length === 2 ? half : undefined}
           label={choice.label}
           selected={choice.value === value}
           onPress={() => onChange(choice.value)}

@@ -7,6 +7,7 @@ import { IconTile } from './IconTile.tsx';
 import { Row, Stack } from './Stack.tsx';
 import { Text } from './Text.tsx';
 import { radius, space, touch } from './theme/tokens.ts';
+import { useFontScale } from './theme/useFontScale.ts';
 import { Touchable } from './Touchable.tsx';
 
 interface Props {
@@ -31,9 +32,10 @@ export function ListRow({
   lines,
   onPress,
 }: Props): ReactNode {
+  const hasRoomForIcon = useFontScale() < 1.5;
   const content = (
     <>
-      {icon && <IconTile icon={icon} />}
+      {icon && hasRoomForIcon && <IconTile icon={icon} />}
       <Stack gap="none" grow>
         <Text strong numberOfLines={lines}>
           {title}

@@ -3,7 +3,6 @@ import Diff from 'lucide-react-native/icons/diff';
 import type { ReactNode } from 'react';
 import { usePorts } from '#ports/usePorts.ts';
 import { IconButton } from './IconButton.tsx';
-import { Text } from './Text.tsx';
 import { TextField, type TextFieldProps } from './TextField.tsx';
 
 /** A sign or a decimal mark that is still waiting for its digits. */
@@ -14,7 +13,6 @@ interface Props extends TextFieldProps {
   /** The text as typed. `readNumber` turns it into a number. */
   value: string;
   onChangeText: (text: string) => void;
-  unit?: string;
   /** Adds a button for the minus sign, which phones' number pads lack. */
   signed?: boolean;
 }
@@ -24,7 +22,7 @@ function flipSign(text: string): string {
 }
 
 /** A box for a number. Unless given an `error`, it says itself why its text is not one. */
-export function NumberField({ unit, signed, error, trailing, ...props }: Props): ReactNode {
+export function NumberField({ signed, error, trailing, ...props }: Props): ReactNode {
   const { label, value, onChangeText } = props;
   const reading = readNumber(value, usePorts().system.locale);
   const unreadable = reading.kind === 'invalid' && !UNFINISHED.test(value);
@@ -39,7 +37,6 @@ export function NumberField({ unit, signed, error, trailing, ...props }: Props):
       error={error ?? (unreadable ? reading.message : undefined)}
       trailing={
         <>
-          {unit ? <Text tone="muted">{unit}</Text> : null}
           {signed && (
             <IconButton
               icon={Diff}

@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 
+import { FirstLine } from './FirstLine.tsx';
 import { Icon } from './Icon.tsx';
 import { Row } from './Stack.tsx';
 import { Text } from './Text.tsx';
@@ -9,7 +10,9 @@ import { Text } from './Text.tsx';
 export function SourceNote({ source }: { source: string }): ReactNode {
   return (
     <Row>
-      <Icon icon={BookOpen} tone="muted" size={16} />
+      <FirstLine of="caption">
+        <Icon icon={BookOpen} tone="muted" size={16} />
+      </FirstLine>
       <Text variant="caption" tone="muted" grow>
         {source}
       </Text>

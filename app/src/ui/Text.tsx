@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
 import type { Tone } from './theme/themes.ts';
-import { fonts, typeScale } from './theme/tokens.ts';
+import { fonts, maxFontScales, typeScale } from './theme/tokens.ts';
 import { browserFontScale } from './theme/useFontScale.ts';
 import { useTheme } from './theme/useTheme.ts';
 
@@ -24,6 +24,7 @@ export function Text({
   mono,
   center,
   grow,
+  maxFontSizeMultiplier = maxFontScales[variant],
   style,
   ...props
 }: Props): ReactNode {
@@ -37,10 +38,11 @@ export function Text({
     grow && styles.grow,
     style,
   ];
-  const scale = Math.min(browserFontScale, props.maxFontSizeMultiplier ?? Infinity);
+  const scale = Math.min(browserFontScale, maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
       {...props}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styled, scale !== 1 && scaled(StyleSheet.flatten(styled), scale)]}
     />
   );

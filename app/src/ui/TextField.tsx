@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { FieldError } from './FieldError.tsx';
 import { Row, Stack } from './Stack.tsx';
@@ -8,6 +8,7 @@ import { makeStyles } from './theme/makeStyles.ts';
 import { fonts, radius, space, touch, typeScale } from './theme/tokens.ts';
 import { browserFontScale } from './theme/useFontScale.ts';
 import { useTheme } from './theme/useTheme.ts';
+import { useSize } from './useSize.ts';
 
 export interface TextFieldProps extends ComponentProps<typeof TextInput> {
   label: string;
@@ -16,7 +17,9 @@ export interface TextFieldProps extends ComponentProps<typeof TextInput> {
   hint?: string;
   error?: string | undefined;
   mono?: boolean;
-  /** Beside the box: a unit or a button. */
+  /** Shown inside the box, at its end. */
+  unit?: string;
+  /** Buttons beside the box. */
   trailing?: ReactNode;
 }
 
@@ -26,12 +29,14 @@ export function TextField({
   hint,
   error,
   mono,
+  unit,
   trailing,
   style,
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { name, colors } = useTheme();
+  const [unitSize, onUnitLayout] = useSize();
   return (
     <Stack gap="xs">
       {!hideLabel && (
@@ -40,21 +45,31 @@ export function TextField({
         </Text>
       )}
       <Row>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint}
-          keyboardAppearance={name === 'light' ? 'light' : 'dark'}
-          placeholderTextColor={colors.muted}
-          {...props}
-          style={[
-            styles.input,
-            mono && styles.mono,
-            props.multiline && styles.multiline,
-            Boolean(error) && styles.invalid,
-            style,
-          ]}
-        />
+        <Row grow>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error ?? hint}
+            keyboardAppearance={name === 'light' ? 'light' : 'dark'}
+            placeholderTextColor={colors.muted}
+            {...props}
+            style={[
+              styles.input,
+              mono && styles.mono,
+              props.multiline && styles.multiline,
+              Boolean(error) && styles.invalid,
+              unitSize && { paddingRight: unitSize.width },
+              style,
+            ]}
+          />
+          {unit ? (
+            <View style={styles.unit} onLayout={onUnitLayout}>
+              <Text variant="small" tone="muted">
+                {unit}
+              </Text>
+            </View>
+          ) : null}
+        </Row>
         {trailing}
       </Row>
       {error ? (
@@ -82,6 +97,13 @@ const useStyles = makeStyles((colors) => ({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typeScale.body.fontSize * browserFontScale,
+  },
+  unit: {
+    position: 'absolute',
+    right: 0,
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+    pointerEvents: 'none',
   },
   mono: { fontFamily: fonts.mono },
   multiline: { minHeight: 2 * touch.answer, paddingVertical: space.md, textAlignVertical: 'top' },

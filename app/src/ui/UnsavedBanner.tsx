@@ -11,7 +11,7 @@ export function UnsavedBanner({ onRetry }: { onRetry: () => void }): ReactNode {
       title="Not saved"
       message="Your latest changes will be lost if you leave."
     >
-      <Button label="Try again" variant="outlined" onPress={onRetry} />
+      <Button label="Retry" variant="outlined" onPress={onRetry} />
     </Banner>
   );
 }

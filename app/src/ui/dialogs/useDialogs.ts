@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import { useRequiredContext } from '#ports/useRequiredContext.ts';
 
 import type { Glyph } from '../Icon.tsx';
+import type { touch } from '../theme/tokens.ts';
 
 interface Question {
   title: string;
@@ -10,6 +11,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Of the two buttons. */
+  size?: keyof typeof touch;
 }
 
 interface MenuItem {

@@ -32,3 +32,10 @@ export const typeScale = {
   title: { fontFamily: fonts.strong, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
   readout: { fontFamily: fonts.mono, fontSize: 44, lineHeight: 48 },
 } as const satisfies Record<string, TextStyle>;
+
+/** Type that is large already grows less, or one word would not fit across a phone. */
+export const maxFontScales: Partial<Record<keyof typeof typeScale, number>> = {
+  question: 1.7,
+  title: 1.4,
+  readout: 1.4,
+};

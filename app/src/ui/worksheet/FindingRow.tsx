@@ -3,14 +3,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { FirstLine } from '../FirstLine.tsx';
 import { Icon, type Glyph } from '../Icon.tsx';
 import { Row } from '../Stack.tsx';
 import { Text } from '../Text.tsx';
 import type { Tone } from '../theme/themes.ts';
 import { typeScale } from '../theme/tokens.ts';
-import { useFontScale } from '../theme/useFontScale.ts';
 
 const LOOKS: Record<Standing, { icon: Glyph; tone: Tone; name: string }> = {
   good: { icon: CircleCheck, tone: 'success', name: 'Good' },
@@ -24,22 +23,15 @@ interface Props extends Finding {
 
 export function FindingRow({ standing, text, variant = 'small' }: Props): ReactNode {
   const { icon, tone, name } = LOOKS[standing];
-  const { fontSize, lineHeight } = typeScale[variant];
-  const firstLine = { height: lineHeight * useFontScale() };
   const isQuiet = standing === 'good' && variant === 'small';
   return (
-    <Row style={styles.row}>
-      <View accessible role="img" aria-label={name} style={[styles.mark, firstLine]}>
-        <Icon icon={icon} tone={tone} size={fontSize + 3} />
-      </View>
+    <Row>
+      <FirstLine of={variant} accessible role="img" aria-label={name}>
+        <Icon icon={icon} tone={tone} size={typeScale[variant].fontSize + 3} />
+      </FirstLine>
       <Text variant={variant} tone={isQuiet ? 'text' : tone} grow>
         {text}
       </Text>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  mark: { justifyContent: 'center' },
-});

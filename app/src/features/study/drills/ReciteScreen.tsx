@@ -13,6 +13,7 @@ import { type ReactNode, useState } from 'react';
 import { Banner } from '#ui/Banner.tsx';
 import { Button } from '#ui/Button.tsx';
 import { Screen } from '#ui/Screen.tsx';
+import { useFontScale } from '#ui/theme/useFontScale.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { SelfMark } from '../flashcard/SelfMark.tsx';
@@ -42,6 +43,8 @@ function Recital({ procedure, scope, onAgain }: RecitalProps): ReactNode {
   const [marks, setMarks] = useState<boolean[]>([]);
   const [revealed, setRevealed] = useState(false);
   const { outcome, finish } = useDrillRecord();
+  // In large text the situation would push the revealed step out of sight.
+  const hasRoom = useFontScale() < 1.5;
 
   const cues = cuesOf(procedure, route, scope);
   const cue = cues[marks.length];
@@ -78,7 +81,9 @@ function Recital({ procedure, scope, onAgain }: RecitalProps): ReactNode {
   );
   return (
     <Screen footer={footer}>
-      <Banner tone="caution" title="Emergency" message={procedure.situation} />
+      {(hasRoom || !revealed) && (
+        <Banner tone="caution" title="Emergency" message={procedure.situation} />
+      )}
       <ReciteCard cue={cue} previous={cues[marks.length - 1]?.step} revealed={revealed} />
     </Screen>
   );

@@ -11,6 +11,7 @@ import type { OralRecord } from '#store/orals/oralSettings.ts';
 import { Button } from '#ui/Button.tsx';
 import { Card } from '#ui/Card.tsx';
 import { Sheet } from '#ui/dialogs/Sheet.tsx';
+import { IconButton } from '#ui/IconButton.tsx';
 import { ProgressBar } from '#ui/ProgressBar.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
@@ -52,22 +53,22 @@ export function DebriefView({ oral }: { oral: OralRecord }): ReactNode {
     <Screen
       footer={
         <Row>
-          <Button
-            label="Print"
-            icon={Printer}
-            variant="outlined"
-            grow
-            busy={print.pending}
-            onPress={print.run}
-          />
-          <Button
-            label="Share"
-            icon={Share}
-            variant="outlined"
-            grow
-            busy={share.pending}
-            onPress={share.run}
-          />
+          <IconButton icon={Printer} label="Print" outlined onPress={print.run} />
+          <IconButton icon={Share} label="Share" outlined onPress={share.run} />
+          {missedCardIds.length > 0 ? (
+            <Button
+              label="Practice missed cards"
+              grow
+              onPress={() =>
+                navigation.navigate('Practice', {
+                  cardIds: missedCardIds,
+                  title: 'Missed in the oral',
+                })
+              }
+            />
+          ) : (
+            <Button label="Done" grow onPress={() => navigation.popTo('MockOral')} />
+          )}
         </Row>
       }
     >
@@ -84,17 +85,6 @@ export function DebriefView({ oral }: { oral: OralRecord }): ReactNode {
           {unasked > 0 && `Ended early, with ${unasked} not asked. `}
           Your spoken answers now count in your study plan.
         </Text>
-        {missedCardIds.length > 0 && (
-          <Button
-            label="Practice the missed cards"
-            onPress={() =>
-              navigation.navigate('Practice', {
-                cardIds: missedCardIds,
-                title: 'Missed in the oral',
-              })
-            }
-          />
-        )}
       </Card>
 
       {weak.length > 0 && (

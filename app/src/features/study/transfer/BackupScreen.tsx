@@ -11,6 +11,7 @@ import { usePorts } from '#ports/usePorts.ts';
 import { checkBackup, restoreBackup, type CheckedBackup } from '#store/transfer/restoreBackup.ts';
 import { writeBackup } from '#store/transfer/writeBackup.ts';
 import { useStore } from '#store/useStore.ts';
+import { Banner } from '#ui/Banner.tsx';
 import { Button } from '#ui/Button.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
 import { ListRow } from '#ui/ListRow.tsx';

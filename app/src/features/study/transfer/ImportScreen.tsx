@@ -92,7 +92,12 @@ export function ImportScreen(): ReactNode {
         layout="list"
         footer={
           <JobFooter job={job}>
-            <Button label="Start over" variant="outlined" onPress={() => setPreview(undefined)} />
+            <Button
+              label="Start over"
+              variant="outlined"
+              grow
+              onPress={() => setPreview(undefined)}
+            />
             <Button
               label={`Import ${countCards(length)}`}
               disabled={length === 0}

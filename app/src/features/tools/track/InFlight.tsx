@@ -50,6 +50,7 @@ export function InFlight({ recorder, recording, access }: Props): ReactNode {
       message: 'The flight so far will be saved.',
       confirmLabel: 'Stop and save',
       cancelLabel: 'Keep recording',
+      size: 'flight',
     });
     if (!confirmed) return;
     const id = await recorder.stop();

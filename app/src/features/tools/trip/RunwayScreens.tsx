@@ -51,7 +51,7 @@ function Runway({
       <FormSection title="Runway">
         <RunwayPicker airport={airport} draft={draft} onFill={fill} />
         <FieldPair>
-          <NumberField label="Elevation, ft" signed {...propsOf('elevationFt')} />
+          <NumberField label="Elevation" unit="ft" signed {...propsOf('elevationFt')} />
           <NumberField label="Runway heading" unit="° true" {...propsOf('heading')} />
         </FieldPair>
         <NumberField
@@ -67,7 +67,7 @@ function Runway({
           <MetarFill key={airport.code} airport={airport} metar={draft.metar} onFill={fill} />
         )}
         <FieldPair>
-          <NumberField label="Temperature, °C" signed {...propsOf('tempC')} />
+          <NumberField label="Temperature" unit="°C" signed {...propsOf('tempC')} />
           <NumberField label="Altimeter" unit="inHg" {...propsOf('altimeterInHg')} />
         </FieldPair>
         {!draft.windVaries && (

@@ -42,7 +42,7 @@ test('a failed save is shown, keeps the text, and can be tried again', async () 
   await screen.findByText('Not saved');
 
   storage.full = false;
-  await press('Try again');
+  await press('Retry');
   await waitFor(() => expect(screen.queryByText('Not saved')).toBeNull());
   expect((await readSetting(store, tripSetting)).load.pilotLb).toBe('170');
 });

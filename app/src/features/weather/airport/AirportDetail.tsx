@@ -77,7 +77,7 @@ export function AirportDetail({ airport, directory }: Props): ReactNode {
       footer={weather?.reports.some(({ sample }) => sample) && <SampleMark />}
     >
       <Stack gap="none">
-        <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" aria-level={2} variant="title">
           {airport.name}
         </Text>
         <Text tone="muted">{`${directory.placeOf(airport)} · Elevation ${formatFeet(airport.elevationFt)}`}</Text>
