@@ -1,4 +1,4 @@
-export interface OpenFile {
+interface OpenFile {
   /** What an image or a video player can load. */
   uri: string;
   release: () => void;

@@ -1,24 +1,17 @@
 import { SECOND } from '@checkride/core/time';
-import {
-  formatBytes,
-  LOW_STORAGE_BYTES,
-  MIN_STORAGE_BYTES,
-  storageLevel,
-} from '@checkride/core/videos';
+import { storageLevel } from '@checkride/core/videos';
 import { useIsFocused } from '@react-navigation/native';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { exhaustMap, timer } from 'rxjs';
 
 import type { Facing, LiveCamera } from '#ports/Camera.ts';
 import { useLoadable } from '#ports/useLoadable.ts';
 import { usePorts } from '#ports/usePorts.ts';
-import { Banner } from '#ui/Banner.tsx';
 import { describeError } from '#ui/describeError.ts';
 import { IconButton } from '#ui/IconButton.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
-import { Stack } from '#ui/Stack.tsx';
 import { column, space, touch } from '#ui/theme/tokens.ts';
 import { useTheme } from '#ui/theme/useTheme.ts';
 import { ToastHost } from '#ui/toast/ToastHost.tsx';
@@ -28,23 +21,11 @@ import { useScreenAwake } from '#ui/useScreenAwake.ts';
 import { Elapsed } from './Elapsed.tsx';
 import { NoCamera } from './NoCamera.tsx';
 import { Shutter } from './Shutter.tsx';
+import { StorageWarning } from './StorageWarning.tsx';
 import { useRecording } from './useRecording.ts';
 
 /** Notices space that the pilot went away to free, and warns ahead of an automatic stop. */
 const STORAGE_CHECK_PERIOD = 10 * SECOND;
-
-const STORAGE_WARNINGS = {
-  low: {
-    tone: 'caution',
-    title: 'Storage is low',
-    message: `Less than ${formatBytes(LOW_STORAGE_BYTES)} is free. Recording stops by itself at ${formatBytes(MIN_STORAGE_BYTES)}.`,
-  },
-  full: {
-    tone: 'danger',
-    title: 'Not enough storage to record',
-    message: `Less than ${formatBytes(MIN_STORAGE_BYTES)} is free. Delete some videos or other files first.`,
-  },
-} as const;
 
 interface Props {
   category: string | undefined;
@@ -89,10 +70,10 @@ export function Viewfinder({ category, onRetry }: Props): ReactNode {
             }
           </Loaded>
         </View>
-        <Stack style={styles.notices}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.notices}>
           {phase === 'recording' && <Elapsed />}
-          {storage && storage !== 'ample' && <Banner {...STORAGE_WARNINGS[storage]} />}
-        </Stack>
+          {storage && storage !== 'ample' && <StorageWarning level={storage} />}
+        </ScrollView>
         {/* At the foot of the screen, a toast would cover the shutter. */}
         {focused && <ToastHost />}
       </View>
@@ -122,7 +103,7 @@ export function Viewfinder({ category, onRetry }: Props): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideways: { flexDirection: 'row' },
-  notices: { ...column, padding: space.md },
+  notices: { ...column, gap: space.md, padding: space.md },
   controls: { alignItems: 'center', justifyContent: 'center', gap: space.xl, padding: space.lg },
   slot: { width: touch.minimum, height: touch.minimum },
 });
