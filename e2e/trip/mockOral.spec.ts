@@ -20,7 +20,7 @@ async function flyEmergency(page) {
 
 test('an oral is sat offline, resumed after a restart, and debriefed', async ({ page }) => {
   test.slow();
-  const [reveal, giveUp, print] = ['Show the answer', 'I don’t know', 'Print'].map((name) =>
+  const [reveal, giveUp, print] = [/Show the answer$/, 'I don’t know', 'Print'].map((name) =>
     button(page, name),
   );
   await page.goto('/study/mock-oral');

@@ -46,7 +46,7 @@ export async function signUp(page, server, displayName) {
 
 /** Opens a link on a device where the member has signed in before. */
 export async function openAs(page, { secrets }, link) {
-  await page.goto('/api/health');
+  if (page.url() === 'about:blank') await page.goto('/api/health');
   const session = await secrets.get('forum-session');
   await page.evaluate((stored) => localStorage.setItem('forum-session', stored), session);
   await page.goto(link);

@@ -44,7 +44,7 @@ export function RecallStep({ question, heading, onAnswer }: StepProps<'recall'>)
     >
       {heading}
       {!revealed && (
-        <Card aria-label="Show the answer" style={styles.cover} onPress={() => setRevealed(true)}>
+        <Card style={styles.cover} onPress={() => setRevealed(true)}>
           <IconTile icon={Speech} size={56} />
           <Text tone="muted" center>
             Answer aloud, as you would to the examiner.

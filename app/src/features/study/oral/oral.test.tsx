@@ -45,11 +45,11 @@ test('a question is read aloud, ticked against its key points, and followed up',
     expect(voice.speak).toHaveBeenLastCalledWith(spoken(prompt), { language: 'en-US' }),
   );
 
-  await press('Show the answer');
+  await press(/Show the answer$/);
   await press(keyPoints[0], 'checkbox');
   await press('Only part');
   await screen.findByText('Follow-up');
-  await press('Show the answer');
+  await press(/Show the answer$/);
   voice.stop.mockClear();
   await press('Said it all');
 

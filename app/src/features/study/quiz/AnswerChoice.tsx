@@ -33,7 +33,7 @@ export function AnswerChoice({ letter, text, state, onPress }: Props): ReactNode
   return (
     <Touchable
       testID="choice"
-      aria-label={verdict ? `${text}, ${verdict.spoken}` : text}
+      aria-label={verdict ? `${text}, ${verdict.spoken}` : `${letter}, ${text}`}
       disabled={state !== 'open'}
       onPress={onPress}
       style={[styles.choice, styles[state]]}

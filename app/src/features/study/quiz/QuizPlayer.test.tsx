@@ -30,7 +30,7 @@ async function alwaysAnswer(choice) {
 
 test('the result lists the misses, marks them Review and retries only those', async () => {
   const { store } = await startQuiz();
-  await alwaysAnswer('1200');
+  await alwaysAnswer(/1200/);
   await press('See result');
 
   await screen.findByText('1 of 4 correct');
@@ -43,7 +43,7 @@ test('the result lists the misses, marks them Review and retries only those', as
 
   await press('Retry missed');
   await screen.findByText('1/3');
-  await press('1200');
+  await press(/1200/);
   expect(screen.getAllByTestId('choice')).toHaveLength(4);
   expect(screen.getByRole('button', { name: '1200, your answer, wrong' })).toBeDisabled();
   expect(screen.getByRole('button', { name: /^7\d00, correct answer$/ })).toBeDisabled();
@@ -52,7 +52,7 @@ test('the result lists the misses, marks them Review and retries only those', as
 test('a result that cannot be saved is kept for another try', async () => {
   const storage = createFillableStorage();
   const { store } = await startQuiz({ storage });
-  await alwaysAnswer('7700');
+  await alwaysAnswer(/7700/);
   storage.full = true;
   await press('See result');
   await screen.findByText(/The result could not be saved/);
