@@ -2,7 +2,7 @@ import equipment from '@checkride/content/aircraft/cessna-162/equipment.json' wi
 import type { BuiltInCard } from '@checkride/core/content';
 import type { Equipment, OralMaterial } from '@checkride/core/oral';
 
-import { aircraftDecks } from './aircraftDecks.ts';
+import { aircraftCards } from './aircraftDecks.ts';
 import { loadAirports } from './airports.ts';
 import { examDayChecklist } from './examDayChecklist.ts';
 import { oralDecks } from './oralDecks.ts';
@@ -12,7 +12,7 @@ import { tripAircraft } from './tripAircraft.ts';
 
 /** Every built-in card, for both certificates. */
 export const examinerCards = [
-  ...(aircraftDecks.flatMap((deck) => deck.cards) as BuiltInCard[]),
+  ...(aircraftCards as readonly BuiltInCard[]),
   ...oralDecks.flatMap((deck) => deck.cards),
 ];
 

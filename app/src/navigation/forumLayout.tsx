@@ -1,7 +1,6 @@
-import { Suspense, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ErrorBoundary } from '#ui/ErrorBoundary.tsx';
-import { Spinner } from '#ui/Spinner.tsx';
 
 import { lazyScreen } from './lazyScreen.ts';
 
@@ -13,9 +12,7 @@ const ForumProvider = lazyScreen(
 export function forumLayout({ children }: { children: ReactNode }): ReactElement {
   return (
     <ErrorBoundary>
-      <Suspense fallback={<Spinner />}>
-        <ForumProvider>{children}</ForumProvider>
-      </Suspense>
+      <ForumProvider>{children}</ForumProvider>
     </ErrorBoundary>
   );
 }

@@ -15,6 +15,8 @@ export interface Documents {
     file: { name: string; mimeType: string },
     pieces: Iterable<string> | AsyncIterable<string>,
   ) => Promise<void>;
+  /** Opens the system's print dialog, which can also save a PDF. */
+  print: (html: string) => Promise<void>;
   /** Opens a copy of a SQLite file in memory. */
   openSqlite: (bytes: Uint8Array) => Promise<SqlDatabase>;
 }

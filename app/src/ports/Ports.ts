@@ -8,7 +8,6 @@ import type { LocationService } from './LocationService.ts';
 import type { Network } from './Network.ts';
 import type { PhotoPicker } from './PhotoPicker.ts';
 import type { Reminders } from './Reminders.ts';
-import type { Sharing } from './Sharing.ts';
 import type { Speech } from './Speech.ts';
 import type { Storage } from './Storage.ts';
 import type { System } from './System.ts';
@@ -26,7 +25,6 @@ export interface Ports {
   network: Network;
   photos: PhotoPicker;
   reminders: Reminders;
-  sharing: Sharing;
   speech: Speech;
   storage: Storage;
   system: System;

@@ -24,10 +24,10 @@ export async function renderApp(link, { ports: overrides = {}, seed = async (_st
   const ports = {
     camera: createManualCamera(files),
     clock: { now: () => Date.now() },
+    documents: { save: jest.fn(async () => {}), print: jest.fn(async () => {}) },
     files,
     location: createManualLocation(),
     network: { isOnline: () => true, subscribe: () => () => {} },
-    sharing: { shareText: jest.fn(async () => {}), print: jest.fn(async () => {}) },
     storage: createNodeStorage(),
     system: { locale: 'en-US', openSettings: jest.fn(async () => {}) },
     weather: createSampleWeatherService(),

@@ -5,10 +5,8 @@ import { Platform } from 'react-native';
 import { BrowserDateInput } from './dates/BrowserDateInput.tsx';
 import type { DateInputProps } from './dates/DateInputProps.ts';
 import { PhoneDateInput } from './dates/PhoneDateInput.tsx';
-import { FieldError } from './FieldError.tsx';
+import { Field } from './Field.tsx';
 import { IconButton } from './IconButton.tsx';
-import { Stack } from './Stack.tsx';
-import { Text } from './Text.tsx';
 
 interface Props extends Pick<DateInputProps, 'label' | 'value' | 'onChange'> {
   mode?: DateInputProps['mode'];
@@ -37,10 +35,7 @@ export function DateField({ mode = 'date', hint, error, onLeave, ...field }: Pro
   };
 
   return (
-    <Stack gap="xs">
-      <Text variant="small" strong aria-hidden>
-        {field.label}
-      </Text>
+    <Field label={field.label} hint={hint} error={problem}>
       {Platform.OS === 'web' ? (
         <BrowserDateInput
           {...input}
@@ -52,13 +47,6 @@ export function DateField({ mode = 'date', hint, error, onLeave, ...field }: Pro
       ) : (
         <PhoneDateInput {...input} />
       )}
-      {problem ? (
-        <FieldError message={problem} />
-      ) : hint ? (
-        <Text variant="caption" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </Stack>
+    </Field>
   );
 }

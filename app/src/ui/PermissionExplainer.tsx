@@ -5,7 +5,7 @@ import { usePorts } from '#ports/usePorts.ts';
 import { Button } from './Button.tsx';
 import { EmptyState } from './EmptyState.tsx';
 import type { Glyph } from './Icon.tsx';
-import { useAction } from './useAction.ts';
+import { OpenSettingsButton } from './OpenSettingsButton.tsx';
 
 interface Props {
   icon: Glyph;
@@ -20,10 +20,9 @@ const BROWSER_STEPS =
 
 export function PermissionExplainer({ onRetry, ...props }: Props): ReactNode {
   const { openSettings } = usePorts().system;
-  const open = useAction(async () => openSettings?.(), 'Settings could not be opened.');
   return (
     <EmptyState {...props} detail={openSettings ? undefined : BROWSER_STEPS}>
-      {openSettings && <Button label="Open settings" onPress={open.run} />}
+      <OpenSettingsButton />
       <Button label="Try again" variant="outlined" onPress={onRetry} />
     </EmptyState>
   );

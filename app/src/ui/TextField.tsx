@@ -1,9 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { FieldError } from './FieldError.tsx';
-import { Row, Stack } from './Stack.tsx';
-import { Text } from './Text.tsx';
+import { Field } from './Field.tsx';
+import { Row } from './Stack.tsx';
 import { makeStyles } from './theme/makeStyles.ts';
 import { fonts, radius, space, touch, typeScale } from './theme/tokens.ts';
 import { browserFontScale } from './theme/useFontScale.ts';
@@ -38,12 +37,7 @@ export function TextField({
   const { name, colors } = useTheme();
   const [unitSize, onUnitLayout] = useSize();
   return (
-    <Stack gap="xs">
-      {!hideLabel && (
-        <Text variant="small" strong aria-hidden>
-          {label}
-        </Text>
-      )}
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
       <Row>
         <Row grow>
           <TextInput
@@ -72,14 +66,7 @@ export function TextField({
         </Row>
         {trailing}
       </Row>
-      {error ? (
-        <FieldError message={error} />
-      ) : hint ? (
-        <Text variant="caption" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </Stack>
+    </Field>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { describeError } from './describeError.ts';
-import { useToast } from './toast/useToast.ts';
+import { useFailureToast } from './toast/useFailureToast.ts';
 
 interface Action<Args extends unknown[]> {
   run: (...args: Args) => void;
@@ -13,7 +12,7 @@ export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
   failureMessage: string,
 ): Action<Args> {
-  const toast = useToast();
+  const showFailure = useFailureToast(failureMessage);
   const running = useRef(false);
   const [pending, setPending] = useState(false);
 
@@ -23,7 +22,7 @@ export function useAction<Args extends unknown[]>(
     try {
       await work(...args);
     } catch (error) {
-      toast.show({ message: `${failureMessage} (${describeError(error)})`, failure: true });
+      showFailure(error);
     }
     running.current = false;
     setPending(false);

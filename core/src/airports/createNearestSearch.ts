@@ -1,5 +1,6 @@
 import { distanceNm, type Position } from '../geo/index.ts';
-import type { NauticalMiles } from '../units/index.ts';
+import { clamp } from '../numbers/index.ts';
+import { RADIANS_PER_DEGREE as RADIANS, type NauticalMiles } from '../units/index.ts';
 import type { Airport } from './Airport.ts';
 
 interface NearbyAirport {
@@ -19,7 +20,6 @@ export type NearestSearch = (position: Position, options?: NearestOptions) => Ne
 /** No degree of arc on the WGS84 ellipsoid is shorter than this. */
 const LEAST_NM_PER_DEGREE = 59.7;
 const FIRST_REACH_DEGREES = 0.25;
-const RADIANS = Math.PI / 180;
 
 /** Measures only the airports within a small circle, and widens it until it holds enough. */
 export function createNearestSearch(airports: readonly Airport[]): NearestSearch {
@@ -47,5 +47,5 @@ function arcDegrees(a: Position, b: Position): number {
   const cosine =
     Math.sin(a.lat * RADIANS) * Math.sin(b.lat * RADIANS) +
     Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * Math.cos((a.lon - b.lon) * RADIANS);
-  return Math.acos(Math.max(-1, Math.min(1, cosine))) / RADIANS;
+  return Math.acos(clamp(cosine, -1, 1)) / RADIANS;
 }

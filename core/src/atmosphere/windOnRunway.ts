@@ -1,5 +1,5 @@
 import { normalizeDegrees } from '../geo/index.ts';
-import type { DegreesTrue } from '../units/index.ts';
+import { RADIANS_PER_DEGREE as RADIANS, type DegreesTrue } from '../units/index.ts';
 
 /** A wind as reports give it: in degrees true and knots. */
 export interface Wind {
@@ -27,7 +27,6 @@ export interface RunwayWind extends WindComponents {
   worstCase: boolean;
 }
 
-const RADIANS = Math.PI / 180;
 const clockwise = (from: number, to: number) => normalizeDegrees(to - from);
 
 /**

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { Refusal } from '../work/index.ts';
+import { InputError } from '../work/index.ts';
 import { batchSchema, type Batch } from './backupSchema.ts';
 
 const FORMAT = 'checkride-backup';
@@ -13,8 +13,8 @@ export const NOT_A_BACKUP =
   'This is not a Checkride Study backup. To bring in cards from another app, use Import in My Cards.';
 const NEWER =
   'This backup was made by a newer version of the app. Update the app, then restore it.';
-const damaged = (how: string): Refusal =>
-  new Refusal(`This backup is damaged: ${how}. Try another copy of it.`);
+const damaged = (how: string): InputError =>
+  new InputError(`This backup is damaged: ${how}. Try another copy of it.`);
 
 const headerSchema = z.object({
   format: z.literal(FORMAT),
@@ -74,8 +74,8 @@ export async function decodeBackup(
 
     if (createdAt === undefined) {
       const header = headerSchema.safeParse(value).data;
-      if (!header) throw new Refusal(NOT_A_BACKUP);
-      if (header.version > VERSION) throw new Refusal(NEWER);
+      if (!header) throw new InputError(NOT_A_BACKUP);
+      if (header.version > VERSION) throw new InputError(NEWER);
       createdAt = header.createdAt;
     } else if (line.startsWith('{"checksum"')) {
       whole = trailerSchema.safeParse(value).data?.checksum === checksum;
@@ -88,7 +88,7 @@ export async function decodeBackup(
     checksum = await hash(checksum + line);
   }
 
-  if (createdAt === undefined) throw new Refusal(NOT_A_BACKUP);
+  if (createdAt === undefined) throw new InputError(NOT_A_BACKUP);
   if (!whole) throw damaged('its end is missing');
   return createdAt;
 }

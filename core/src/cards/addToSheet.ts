@@ -1,3 +1,4 @@
+import { formatCount } from '../numbers/index.ts';
 import { duplicateKey, MAX_CARD_TEXT_LENGTH } from '../ownCards/ownCardRules.ts';
 import type { CardSheet, FoundCard, Problem } from './CardSheet.ts';
 
@@ -20,7 +21,7 @@ function faultOf(side: 'question' | 'answer', text: string): string | undefined 
       ? text.length
       : [...text].length;
   return length > MAX_CARD_TEXT_LENGTH
-    ? `The ${side} is over ${MAX_CARD_TEXT_LENGTH.toLocaleString('en-US')} characters`
+    ? `The ${side} is over ${formatCount(MAX_CARD_TEXT_LENGTH)} characters`
     : undefined;
 }
 

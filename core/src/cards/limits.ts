@@ -1,4 +1,5 @@
-import { Refusal } from '../work/index.ts';
+import { formatCount } from '../numbers/index.ts';
+import { InputError } from '../work/index.ts';
 
 export const MAX_CARDS = 100_000;
 export const MAX_NEW_CATEGORIES = 500;
@@ -11,15 +12,15 @@ export const NOT_UTF8 =
 
 export function refuseLargerThan(limit: number, size: number, what = 'This file'): void {
   if (size > limit)
-    throw new Refusal(
+    throw new InputError(
       `${what} is larger than the limit of ${limit / 1e6} MB. Split it, and import each part.`,
     );
 }
 
 export function refuseTooManyCards(count: number): void {
   if (count > MAX_CARDS) {
-    throw new Refusal(
-      `This holds more than ${MAX_CARDS.toLocaleString('en-US')} cards. Split it, and import each part.`,
+    throw new InputError(
+      `This holds more than ${formatCount(MAX_CARDS)} cards. Split it, and import each part.`,
     );
   }
 }

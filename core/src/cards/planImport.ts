@@ -1,5 +1,5 @@
 import { duplicateKey, MAX_CATEGORY_NAME_LENGTH } from '../ownCards/ownCardRules.ts';
-import { Refusal, type Work } from '../work/index.ts';
+import { InputError, type Work } from '../work/index.ts';
 import { problemAt } from './addToSheet.ts';
 import type { CardSheet, FoundCard, Problem } from './CardSheet.ts';
 import { MAX_NEW_CATEGORIES } from './limits.ts';
@@ -56,7 +56,7 @@ export function* planImport(
       answers: new Map(existing?.answers),
     };
     if (targets.set(key, target).size > MAX_NEW_CATEGORIES) {
-      throw new Refusal(
+      throw new InputError(
         `This names more than ${MAX_NEW_CATEGORIES} categories. Remove the category column, or split the file.`,
       );
     }

@@ -1,4 +1,4 @@
-import { Refusal, type Pace } from '../work/index.ts';
+import { InputError, type Pace } from '../work/index.ts';
 import { addAnkiNote } from './addAnkiNote.ts';
 import { noteUnused } from './addToSheet.ts';
 import type { CardSheet } from './CardSheet.ts';
@@ -26,7 +26,7 @@ const OLD_DECKS =
 export async function readAnkiNotes(collection: Collection, pace: Pace): Promise<CardSheet> {
   const select = <Row>(sql: string, ...params: string[]): Promise<Row[]> =>
     collection.all<Row>(sql, params).catch((cause: unknown) => {
-      throw new Refusal(DAMAGED_PACKAGE, { cause });
+      throw new InputError(DAMAGED_PACKAGE, { cause });
     });
 
   const [{ total } = { total: 0 }] = await select<{ total: number }>(

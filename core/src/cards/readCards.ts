@@ -1,4 +1,4 @@
-import { finish, Refusal, type Work } from '../work/index.ts';
+import { finish, InputError, type Work } from '../work/index.ts';
 import { addAnkiNote } from './addAnkiNote.ts';
 import { addToSheet, noteUnused, problemAt } from './addToSheet.ts';
 import type { CardSheet, FoundCard, Problem } from './CardSheet.ts';
@@ -26,7 +26,7 @@ export function readCards(text: string): { cards: Omit<FoundCard, 'line'>[]; pro
       problems,
     };
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof InputError)) throw error;
     return { cards: [], problems: [{ line: 1, reason: error.message }] };
   }
 }
@@ -34,7 +34,7 @@ export function readCards(text: string): { cards: Omit<FoundCard, 'line'>[]; pro
 /** Reads the same in steps, with the separator that the user chose or else the likeliest. */
 export function* scanCards(text: string, chosenSeparator?: string): Work<CardSheet> {
   refuseLargerThan(MAX_TEXT_BYTES, text.length, 'This text');
-  if (text.includes('\0')) throw new Refusal(NOT_UTF8);
+  if (text.includes('\0')) throw new InputError(NOT_UTF8);
 
   const lines = splitLines(text);
   const preamble = readPreamble(lines);

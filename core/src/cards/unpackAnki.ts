@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import { Decompress } from 'fzstd';
 
-import { Refusal } from '../work/index.ts';
+import { InputError } from '../work/index.ts';
 import { MAX_PACKAGE_BYTES, refuseLargerThan } from './limits.ts';
 
 /** Newest first. A new package also holds an old-style collection that only says to update Anki. */
@@ -39,14 +39,14 @@ export async function unpackAnki(pieces: AsyncIterable<Uint8Array>): Promise<Uin
     try {
       archive.push(piece, final);
     } catch (error) {
-      throw error instanceof Refusal ? error : new Refusal(DAMAGED_PACKAGE, { cause: error });
+      throw error instanceof InputError ? error : new InputError(DAMAGED_PACKAGE, { cause: error });
     }
   };
   for await (const piece of pieces) push(piece, false);
   push(new Uint8Array(), true);
 
   const parts = COLLECTIONS.map((name) => found.get(name)).find(Boolean);
-  if (!parts) throw new Refusal(NO_COLLECTION);
+  if (!parts) throw new InputError(NO_COLLECTION);
   // Bytes 18 and 19 mark a write-ahead log, with which SQLite cannot open a database in memory.
   return join(parts).fill(1, 18, 20);
 }

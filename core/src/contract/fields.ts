@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatCount } from '../numbers/index.ts';
 import { LIMITS } from './limits.ts';
 
 // PostgreSQL cannot store NUL, and half of a surrogate pair has no UTF-8 form.
@@ -15,7 +16,7 @@ const storable = z
 function sized(schema: z.ZodString, { min, max }: { min: number; max: number }): z.ZodString {
   return schema
     .min(min, min === 1 ? 'Write something first.' : `Use at least ${min} characters.`)
-    .max(max, `Use at most ${max.toLocaleString('en-US')} characters.`)
+    .max(max, `Use at most ${formatCount(max)} characters.`)
     .refine((value) => value === '' || VISIBLE.test(value), 'Write something first.');
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '../numbers/index.ts';
 import type { Rect } from './panelSchema.ts';
 
 export type Point = Pick<Rect, 'x' | 'y'>;
@@ -44,7 +45,7 @@ export function viewOf(subject: Rect, frame: Size, bounds: Rect): Rect {
   const [width, height] = [frame.width / scale, frame.height / scale];
   const centre = centreOf(subject);
   const slide = (start: number, least: number, slack: number): number =>
-    slack < 0 ? least + slack / 2 : Math.min(Math.max(start, least), least + slack);
+    slack < 0 ? least + slack / 2 : clamp(start, least, least + slack);
   return {
     x: slide(centre.x - width / 2, bounds.x, bounds.width - width),
     y: slide(centre.y - height / 2, bounds.y, bounds.height - height),

@@ -1,4 +1,5 @@
 import type { BuiltInCard } from '../content/index.ts';
+import { countOf } from '../numbers/index.ts';
 import { typedNumber } from '../trip/forms/readForm.ts';
 import { figure } from '../worksheet/index.ts';
 import { followUpTo } from './followUpTo.ts';
@@ -39,7 +40,7 @@ export function gradeComputed(expected: Expected, reply: number): Answer {
 export function gradeEmergency({ passed, errors }: { passed: boolean; errors: number }): Answer {
   return {
     correct: passed,
-    note: errors === 0 ? '' : `${errors} wrong ${errors === 1 ? 'move' : 'moves'}`,
+    note: errors === 0 ? '' : countOf(errors, 'wrong move'),
   };
 }
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatCount } from '../numbers/index.ts';
+
 export const MAX_CARD_TEXT_LENGTH = 1000;
 export const MAX_CATEGORY_NAME_LENGTH = 40;
 
@@ -18,7 +20,7 @@ export function requiredText(maxLength: number, whenEmpty: string): z.ZodString 
     .string()
     .trim()
     .refine((text) => duplicateKey(text) !== '', { error: whenEmpty, abort: true })
-    .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`);
+    .max(maxLength, `Use ${formatCount(maxLength)} characters or fewer.`);
 }
 
 export const cardTextSchema = z.object({

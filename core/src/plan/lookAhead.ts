@@ -1,6 +1,7 @@
 import { Rating } from 'ts-fsrs';
 import type { FSRS7State } from 'ts-fsrs/models/fsrs-7';
 
+import { clamp } from '../numbers/index.ts';
 import { fsrs, type QuickMisses } from './memory.ts';
 
 // These were chosen by simulation (bench/planner). Results change little around them.
@@ -22,7 +23,7 @@ export interface Horizon {
 }
 
 export function horizonOf(daysToExam: number | null, daysPerPass: number): Horizon {
-  const exam = Math.min(FARTHEST_DAYS, Math.max(EXAM_MORNING_DAYS, daysToExam ?? Infinity));
+  const exam = clamp(daysToExam ?? Infinity, EXAM_MORNING_DAYS, FARTHEST_DAYS);
   const lastPass = exam - Math.max(1, daysPerPass, exam / 3);
   return { exam, lastPass: lastPass > 0 ? lastPass : null };
 }
@@ -76,8 +77,4 @@ export function lookAhead({ exam, lastPass }: Horizon, quickMisses: QuickMisses)
       (1 - anotherTurn) *
       (expected(state, 0, [REPEAT_AFTER_DAYS, ...later]) - expected(state, 0, later)),
   };
-}
-
-function clamp(value: number, least: number, most: number): number {
-  return value < least ? least : value > most ? most : value;
 }

@@ -1,9 +1,9 @@
 import type { Position } from '../geo/index.ts';
+import { RADIANS_PER_DEGREE as RADIANS } from '../units/index.ts';
 import { roundDownToStep } from './scales.ts';
 import type { Point, Size } from './shapes.ts';
 
 const EARTH_RADIUS_NM = 3440.07;
-const RADIANS = Math.PI / 180;
 /** A track that never left the ramp is not blown up to fill the plot. */
 const SMALLEST_SPAN_NM = 0.5;
 /** Up to here, the scale at the plot's edge is within about 2% of the scale at its middle. */

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import type { AirportDirectory } from '../airports/index.ts';
 import type { Position } from '../geo/index.ts';
+import { requiredText } from '../ownCards/ownCardRules.ts';
 
 const MAX_NAME_LENGTH = 60;
 /** A large airport's ramps lie up to about this far from its reference point. */
@@ -8,11 +8,7 @@ const AT_AIRPORT_NM = 2;
 
 export const DEFAULT_TRACK_NAME = 'Flight';
 
-export const trackNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+export const trackNameSchema = requiredText(MAX_NAME_LENGTH, 'Enter a name.');
 
 /** Names a track as a logbook would, after the airports where it began and ended. */
 export function nameTrack(start: Position, end: Position, airports: AirportDirectory): string {

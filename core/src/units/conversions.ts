@@ -2,6 +2,7 @@ import type { Feet, Knots, Meters, NauticalMiles } from './quantities.ts';
 
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_NM = 1852;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const HPA_PER_INHG = 33.8639;
 export const AVGAS_LB_PER_GALLON = 6;
 

@@ -7,6 +7,7 @@ export {
   metersPerSecondToKnots,
   metersToFeet,
   metersToNm,
+  RADIANS_PER_DEGREE,
 } from './conversions.ts';
 export type {
   DegreesMagnetic,

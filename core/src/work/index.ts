@@ -1,28 +1,3 @@
-/** Long work in steps. Each step yields the share done so far, from 0 to 1. */
-export type Work<Result> = Generator<number, Result, void>;
-
-/** Awaited between steps: it shows progress, lets the screen draw, and throws once cancelled. */
-export type Pace = (done: number) => Promise<void>;
-
-/** Input that cannot be used. The message tells the user why, and what to do. */
-export class Refusal extends Error {}
-
-export function finish<Result>(work: Work<Result>): Result {
-  for (;;) {
-    const step = work.next();
-    if (step.done) return step.value;
-  }
-}
-
-export async function finishPaced<Result>(work: Work<Result>, pace: Pace): Promise<Result> {
-  for (;;) {
-    const step = work.next();
-    if (step.done) return step.value;
-    await pace(step.value);
-  }
-}
-
-/** Fits a stage's progress into its part of the whole. */
-export function stage(pace: Pace, from: number, to: number): Pace {
-  return (done) => pace(from + done * (to - from));
-}
+export { createQueue, type Enqueue } from './createQueue.ts';
+export { InputError } from './InputError.ts';
+export { finish, finishPaced, stage, type Pace, type Work } from './steps.ts';

@@ -16,7 +16,6 @@ import { openDatabase } from './openDatabase.ts';
 import { readLocale } from './readLocale.ts';
 import { reminders } from './reminders.ts';
 import { secretStore } from './secretStore.ts';
-import { sharing } from './sharing.ts';
 
 export function createNativePorts(): Ports {
   const serverUrl = (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(/\/+$/, '');
@@ -30,7 +29,6 @@ export function createNativePorts(): Ports {
     network: createNetwork(),
     photos: photoPicker,
     reminders,
-    sharing,
     speech,
     storage: createStorage(openDatabase),
     system: { locale: readLocale(), openSettings: () => Linking.openSettings() },

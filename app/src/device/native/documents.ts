@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
@@ -32,6 +33,15 @@ export const documents: Documents = {
     file.create({ overwrite: true });
     for await (const piece of pieces) await file.write(piece, { append: true });
     await shareAsync(file.uri, { mimeType });
+  },
+
+  async print(html) {
+    try {
+      await printAsync({ html });
+    } catch (error) {
+      // iOS reports a cancelled print dialog as an error.
+      if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    }
   },
 
   openSqlite: async (bytes) => toSqlDatabase(await deserializeDatabaseAsync(bytes)),

@@ -1,3 +1,4 @@
+import { createQueue } from '@checkride/core/work';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -30,7 +31,7 @@ async function schedule(list: readonly Reminder[]): Promise<void> {
 }
 
 /** Two replacements at once would interleave, and leave both sets scheduled. */
-let lastReplacement: Promise<void> = Promise.resolve();
+const inTurn = createQueue();
 
 export const reminders: ReminderScheduler = {
   async requestPermission() {
@@ -38,8 +39,5 @@ export const reminders: ReminderScheduler = {
     const { granted } = await Notifications.requestPermissionsAsync({ ios: { allowAlert: true } });
     return granted;
   },
-  replaceAll(list) {
-    const replace = (): Promise<void> => schedule(list);
-    return (lastReplacement = lastReplacement.then(replace, replace));
-  },
+  replaceAll: (list) => inTurn(() => schedule(list)),
 };

@@ -13,7 +13,6 @@ import { files } from './files.ts';
 import { isWaitingForLock, openDatabase } from './openDatabase.ts';
 import { reminders } from './reminders.ts';
 import { secretStore } from './secretStore.ts';
-import { sharing } from './sharing.ts';
 
 export function createWebPorts(serverUrl: string = window.location.origin): Ports {
   return {
@@ -26,7 +25,6 @@ export function createWebPorts(serverUrl: string = window.location.origin): Port
     network: createNetwork(),
     photos: photoPicker,
     reminders,
-    sharing,
     speech,
     storage: createStorage(openDatabase, isWaitingForLock),
     system: { locale: navigator.language, openSettings: null },

@@ -25,5 +25,20 @@ export const documents: Documents = {
     download(new Blob(parts, { type: mimeType }), name);
   },
 
+  // expo-print would print the app's own page here, so the document gets a frame of its own.
+  print: (html) =>
+    new Promise((resolve) => {
+      document.getElementById('print-frame')?.remove();
+      const frame = document.createElement('iframe');
+      frame.id = 'print-frame';
+      frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+      frame.srcdoc = html;
+      frame.onload = () => {
+        frame.contentWindow?.print();
+        resolve();
+      };
+      document.body.append(frame);
+    }),
+
   openSqlite: async (bytes) => toSqlDatabase(await deserializeDatabaseAsync(bytes)),
 };

@@ -5,6 +5,7 @@ import type {
   ReportReason,
   Thread,
 } from '@checkride/core/contract';
+import { countOf } from '@checkride/core/numbers';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Users from 'lucide-react-native/icons/users';
@@ -44,6 +45,5 @@ export function describeAuthor({ displayName, certificate }: Omit<Author, 'id'>)
 }
 
 export function countReplies({ replyCount }: Thread): string {
-  if (replyCount === 0) return 'No replies yet';
-  return replyCount === 1 ? '1 reply' : `${replyCount.toLocaleString('en-US')} replies`;
+  return replyCount === 0 ? 'No replies yet' : countOf(replyCount, 'reply', 'replies');
 }

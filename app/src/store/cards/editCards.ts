@@ -1,7 +1,7 @@
 import { cardTextSchema, type CardText } from '@checkride/core/ownCards';
 
-import type { Undo } from '../progress/markCard.ts';
 import type { Store } from '../Store.ts';
+import type { Undo } from '../Undo.ts';
 import { written } from '../written.ts';
 
 /** Call this after adding or removing cards. It counts afresh, so it also mends a missed call. */

@@ -1,7 +1,7 @@
 import type { Files } from '#ports/Files.ts';
 import type { PickedPhoto } from '#ports/PhotoPicker.ts';
 
-import { readSetting, type Setting, writeSetting } from '../settings/setting.ts';
+import { editSetting, type Setting } from '../settings/setting.ts';
 import type { Store } from '../Store.ts';
 
 /** At four bytes a pixel this is 100 MB, the largest bitmap that Android will draw. */
@@ -52,10 +52,7 @@ export async function addCockpitPhoto(
   };
   try {
     await files.keep(uri, photo.path);
-    await writeSetting(store, cockpitPhotosSetting, [
-      photo,
-      ...(await readSetting(store, cockpitPhotosSetting)),
-    ]);
+    await editSetting(store, cockpitPhotosSetting, (photos) => [photo, ...photos]);
   } catch (error) {
     await files.remove(photo.path);
     throw error;
@@ -70,10 +67,7 @@ export async function removeCockpitPhoto(
   photo: CockpitPhoto,
 ): Promise<void> {
   await files.remove(photo.path);
-  const photos = await readSetting(store, cockpitPhotosSetting);
-  await writeSetting(
-    store,
-    cockpitPhotosSetting,
+  await editSetting(store, cockpitPhotosSetting, (photos) =>
     photos.filter(({ id }) => id !== photo.id),
   );
 }

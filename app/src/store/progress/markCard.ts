@@ -2,9 +2,8 @@ import type { Card, Mark } from '@checkride/core/study';
 
 import { recordReviews, removeReviews } from '../reviews/recordReviews.ts';
 import type { Store } from '../Store.ts';
+import type { Undo } from '../Undo.ts';
 import { written } from '../written.ts';
-
-export type Undo = () => Promise<void>;
 
 async function setStatus(store: Store, { id, categoryId, shelf }: Card, status: Mark) {
   await store.progress.upsert({

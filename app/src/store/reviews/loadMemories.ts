@@ -1,11 +1,12 @@
 import { replay, type Memory, type Review } from '@checkride/core/plan';
+import { createQueue, type Enqueue } from '@checkride/core/work';
 import { batchArray } from 'rxdb/plugins/core';
 
+import { perStore } from '../perStore.ts';
+import { readChanges } from '../readPages.ts';
 import { countRecords, readRecords } from '../readRecords.ts';
-import { createQueue, type Enqueue } from '../sqlite/createQueue.ts';
 import type { Store } from '../Store.ts';
 import { readDigest, writeDigest, type Digest } from './digest.ts';
-import { readChanges } from './readChanges.ts';
 
 /** Few enough that taps and other queries get their turn in between. */
 const ITEMS_PER_STEP = 20;
@@ -18,15 +19,14 @@ interface Cache {
   unsavedItems: number;
 }
 
-const caches = new WeakMap<Store, Cache>();
+const cacheOf = perStore<Cache>(() => ({ enqueue: createQueue(), unsavedItems: 0 }));
 
 /**
  * The memory of every item that has been reviewed. The log is the one truth, but only the items
  * whose reviews have changed are replayed, whether by an answer, an undo or a restored backup.
  */
 export function loadMemories(store: Store): Promise<Map<string, Memory>> {
-  const cache = caches.get(store) ?? { enqueue: createQueue(), unsavedItems: 0 };
-  caches.set(store, cache);
+  const cache = cacheOf(store);
 
   return cache.enqueue(async () => {
     const digest = (cache.digest ??= await readDigest(store));
@@ -68,15 +68,16 @@ async function catchUp(store: Store, digest: Digest): Promise<number> {
     if (staleAt !== null && staleAt <= startedAt) changed.add(id);
   }
 
-  const checkpoint = await readChanges(
-    store.reviews,
-    ({ itemId }) => changed.add(itemId),
-    digest.checkpoint,
-  );
+  let { checkpoint } = digest;
+  for await (const page of readChanges(store.reviews, checkpoint)) {
+    for (const { itemId } of page.documents) changed.add(itemId);
+    checkpoint = page.checkpoint;
+  }
 
   for (const ids of batchArray([...changed], ITEMS_PER_STEP)) await replayItems(store, digest, ids);
   // Writes are ordered by the clock, so a checkpoint in the future would hide those to come.
-  digest.checkpoint = checkpoint.lwt > startedAt ? { id: '', lwt: startedAt } : checkpoint;
+  digest.checkpoint =
+    checkpoint && checkpoint.lwt > startedAt ? { id: '', lwt: startedAt } : checkpoint;
   return changed.size;
 }
 

@@ -5,8 +5,8 @@ import { take } from 'rxjs';
 import { loadBuiltInDecks } from '#catalog/builtInDecks.ts';
 import { procedures } from '#catalog/procedures.ts';
 
+import { readPages } from '../readPages.ts';
 import type { Store } from '../Store.ts';
-import { readChanges } from './readChanges.ts';
 
 /** Reading thousands of cards takes a moment, so their ids are kept until one of them changes. */
 const keptIds = new WeakMap<Store, Promise<string[]>>();
@@ -41,8 +41,8 @@ function loadOwnCardIds(store: Store): Promise<string[]> {
 /** Oldest first. */
 async function readOwnCardIds(store: Store): Promise<string[]> {
   const created = new Map<string, number>();
-  await readChanges(store.cards, ({ id, createdAt, _deleted }) => {
-    if (!_deleted) created.set(id, createdAt);
-  });
+  for await (const cards of readPages(store.cards)) {
+    for (const { id, createdAt } of cards) created.set(id, createdAt);
+  }
   return [...created].sort((a, b) => a[1] - b[1]).map(([id]) => id);
 }

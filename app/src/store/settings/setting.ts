@@ -1,5 +1,7 @@
+import { createQueue } from '@checkride/core/work';
 import { distinctUntilChanged, map, type Observable } from 'rxjs';
 
+import { perStore } from '../perStore.ts';
 import type { Store } from '../Store.ts';
 
 /** A small stored value. Its key and the shape of its value are part of the store's format. */
@@ -36,4 +38,17 @@ export async function writeSetting<T>(
     backedUp: setting.backedUp,
     updatedAt: store.now(),
   });
+}
+
+const editsOf = perStore(createQueue);
+
+/** Edits take turns, so that each builds on the one before. */
+export function editSetting<T>(
+  store: Store,
+  setting: Setting<T>,
+  edit: (value: T) => NoInfer<T>,
+): Promise<void> {
+  return editsOf(store)(async () =>
+    writeSetting(store, setting, edit(await readSetting(store, setting))),
+  );
 }

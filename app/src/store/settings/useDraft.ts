@@ -1,3 +1,4 @@
+import { createQueue } from '@checkride/core/work';
 import { useRef, useState } from 'react';
 
 import type { Loadable } from '#ports/Loadable.ts';
@@ -21,7 +22,7 @@ export function useDraft<T>(setting: Setting<T>): Loadable<Draft<T>> {
   const [failed, setFailed] = useState(false);
   // An edit that ends a slow fetch must build on whatever was typed meanwhile.
   const latest = useRef<T>(undefined);
-  const writes = useRef(Promise.resolve());
+  const [inTurn] = useState(createQueue);
 
   if (stored.status !== 'ready') return stored;
 
@@ -29,12 +30,12 @@ export function useDraft<T>(setting: Setting<T>): Loadable<Draft<T>> {
     const value = edit(latest.current ?? stored.data);
     latest.current = value;
     setEdited(value);
-    writes.current = writes.current
-      .then(() => (latest.current === value ? writeSetting(store, setting, value) : undefined))
-      .then(
-        () => setFailed(false),
-        () => setFailed(true),
-      );
+    inTurn(async () => {
+      if (latest.current === value) await writeSetting(store, setting, value);
+    }).then(
+      () => setFailed(false),
+      () => setFailed(true),
+    );
   };
   const retrySave = failed ? () => change((value) => value) : null;
   return { status: 'ready', data: { value: edited ?? stored.data, change, retrySave } };

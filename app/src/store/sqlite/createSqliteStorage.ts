@@ -1,8 +1,8 @@
+import { createQueue } from '@checkride/core/work';
 import { RXDB_VERSION, type RxStorage } from 'rxdb/plugins/core';
 
 import type { SqlDatabase } from '#ports/Storage.ts';
 
-import { createQueue } from './createQueue.ts';
 import { createTableInstance } from './createTableInstance.ts';
 
 /** An RxDB storage with one SQLite table for each version of each collection. */

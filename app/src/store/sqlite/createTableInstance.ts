@@ -1,3 +1,4 @@
+import type { Enqueue } from '@checkride/core/work';
 import {
   categorizeBulkWriteRows,
   getPrimaryFieldOfPrimaryKey,
@@ -17,7 +18,6 @@ import { Subject } from 'rxjs';
 
 import type { SqlDatabase, SqlValue } from '#ports/Storage.ts';
 
-import type { Enqueue } from './createQueue.ts';
 import { DELETED, describeTable, WRITTEN_AT } from './describeTable.ts';
 import { translateQuery } from './translateQuery.ts';
 

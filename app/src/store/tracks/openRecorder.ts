@@ -1,7 +1,7 @@
 import { canResume, lastActiveAt } from '@checkride/core/track';
+import { createQueue } from '@checkride/core/work';
 import { BehaviorSubject, firstValueFrom, type Observable } from 'rxjs';
 import type { LocationAccess, LocationListener, LocationService } from '#ports/LocationService.ts';
-import { createQueue } from '../sqlite/createQueue.ts';
 import type { Store } from '../Store.ts';
 import {
   beginRecording,

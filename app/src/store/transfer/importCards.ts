@@ -13,9 +13,9 @@ import { nextCardTime, recountCards } from '../cards/editCards.ts';
 import { createCategory, loadTakenNames } from '../cards/editCategories.ts';
 import { loadCategories } from '../cards/readCategories.ts';
 import { putRecords } from '../putRecords.ts';
+import { readPages } from '../readPages.ts';
 import type { Store } from '../Store.ts';
 import type { CardSource } from './readCardFile.ts';
-import { readPages } from './readPages.ts';
 
 export interface ImportRequest extends ImportChoices {
   source: CardSource;

@@ -7,7 +7,7 @@ import {
   unpackAnki,
   type CardSheet,
 } from '@checkride/core/cards';
-import { Refusal, stage, type Pace } from '@checkride/core/work';
+import { InputError, stage, type Pace } from '@checkride/core/work';
 
 import type { Documents, PickedFile } from '#ports/Documents.ts';
 
@@ -35,7 +35,7 @@ async function readText(file: PickedFile, pace: Pace): Promise<string> {
     try {
       return decoder.decode(piece, { stream: piece !== undefined });
     } catch (cause) {
-      throw new Refusal(NOT_UTF8, { cause });
+      throw new InputError(NOT_UTF8, { cause });
     }
   };
   let text = '';

@@ -5,7 +5,7 @@ import {
   NOT_A_BACKUP,
   type Kind,
 } from '@checkride/core/backup';
-import { Refusal, type Pace } from '@checkride/core/work';
+import { InputError, type Pace } from '@checkride/core/work';
 
 import type { PickedFile } from '#ports/Documents.ts';
 
@@ -27,7 +27,7 @@ async function* readLines(file: PickedFile, pace: Pace): AsyncGenerator<string> 
     const [first = '', ...others] = decoder.decode(piece, { stream: true }).split('\n');
     const lines = [unfinished + first, ...others];
     unfinished = lines.pop() ?? '';
-    if (unfinished.length > MAX_LINE_BYTES) throw new Refusal(NOT_A_BACKUP);
+    if (unfinished.length > MAX_LINE_BYTES) throw new InputError(NOT_A_BACKUP);
     yield* lines;
   }
   yield unfinished;
@@ -40,7 +40,7 @@ export async function checkBackup(
   pace: Pace,
 ): Promise<CheckedBackup> {
   if (file.sizeBytes > MAX_BACKUP_BYTES)
-    throw new Refusal(
+    throw new InputError(
       `This file is larger than the limit of ${MAX_BACKUP_BYTES / 1e9} GB for a backup.`,
     );
   const counts: CheckedBackup['counts'] = {};

@@ -6,10 +6,10 @@ import type { Pace } from '@checkride/core/work';
 import { recountCards } from '../cards/editCards.ts';
 import { loadCategories } from '../cards/readCategories.ts';
 import { putRecords } from '../putRecords.ts';
+import { readPages } from '../readPages.ts';
 import type { Store } from '../Store.ts';
 import { writePoints } from '../tracks/trackPoints.ts';
 import { mergeSettings } from './mergeSettings.ts';
-import { readPages } from './readPages.ts';
 
 interface Merge {
   add: (batch: Batch) => Promise<void>;

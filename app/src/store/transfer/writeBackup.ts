@@ -1,9 +1,9 @@
 import { encodeBackup, type BackupRecord, type Batch } from '@checkride/core/backup';
 import type { Pace } from '@checkride/core/work';
 
+import { readPages } from '../readPages.ts';
 import type { Store } from '../Store.ts';
 import { readPoints } from '../tracks/trackPoints.ts';
-import { readPages } from './readPages.ts';
 
 /** A whole number of the store's pages, so that a restored track is stored as a recorded one is. */
 const POINTS_PER_LINE = 1024;

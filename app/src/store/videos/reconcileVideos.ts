@@ -1,16 +1,13 @@
 import { compareFiles } from '@checkride/core/videos';
 
+import { readPages } from '../readPages.ts';
 import { readSetting, writeSetting } from '../settings/setting.ts';
 import type { Store } from '../Store.ts';
-import { toRecords } from '../toRecords.ts';
 import { written } from '../written.ts';
 import { adoptClip } from './adoptClip.ts';
 import { pictureClip } from './pictureClip.ts';
 import { CLIPS, inTurn, spaceUsedSetting, THUMBNAILS, type VideoPorts } from './videoFiles.ts';
 import type { VideoRecord } from './videoSchema.ts';
-
-/** Small enough that reading a page never holds up a tap. */
-const PAGE = 100;
 
 /**
  * Mends what a crash left half done. The files are the truth: a clip without a record gets one,
@@ -27,7 +24,8 @@ async function matchRecordsToFiles(
   { camera, files }: VideoPorts,
 ): Promise<VideoRecord[]> {
   await camera.salvage(CLIPS);
-  const videos = await readAll(store);
+  const videos: VideoRecord[] = [];
+  for await (const page of readPages(store.videos)) videos.push(...page);
   const { unlisted, dead, unpictured, strayThumbnails } = compareFiles(videos, {
     clips: await files.list(CLIPS),
     thumbnails: await files.list(THUMBNAILS),
@@ -49,13 +47,3 @@ async function matchRecordsToFiles(
 
 const totalBytes = (videos: VideoRecord[]): number =>
   videos.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-
-async function readAll(store: Store): Promise<VideoRecord[]> {
-  const videos: VideoRecord[] = [];
-  for (;;) {
-    const selector = { id: { $gt: videos.at(-1)?.id ?? '' } };
-    const page = await store.videos.find({ selector, sort: [{ id: 'asc' }], limit: PAGE }).exec();
-    videos.push(...toRecords(page));
-    if (page.length < PAGE) return videos;
-  }
-}

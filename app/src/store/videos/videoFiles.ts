@@ -1,7 +1,9 @@
+import { createQueue } from '@checkride/core/work';
+
 import type { Ports } from '#ports/Ports.ts';
 
-import { readSetting, writeSetting, type Setting } from '../settings/setting.ts';
-import { createQueue, type Enqueue } from '../sqlite/createQueue.ts';
+import { perStore } from '../perStore.ts';
+import { editSetting, type Setting } from '../settings/setting.ts';
 import type { Store } from '../Store.ts';
 
 export type VideoPorts = Pick<Ports, 'camera' | 'files'>;
@@ -17,16 +19,13 @@ export const spaceUsedSetting: Setting<number> = {
   backedUp: false,
 };
 
-export async function addSpaceUsed(store: Store, bytes: number): Promise<void> {
-  const before = await readSetting(store, spaceUsedSetting);
-  await writeSetting(store, spaceUsedSetting, Math.max(0, before + bytes));
+export function addSpaceUsed(store: Store, bytes: number): Promise<void> {
+  return editSetting(store, spaceUsedSetting, (before) => Math.max(0, before + bytes));
 }
 
-const queues = new WeakMap<Store, Enqueue>();
+const queueOf = perStore(createQueue);
 
 /** Changes to videos and their files take turns, so that none sees another half done. */
 export function inTurn<T>(store: Store, change: () => Promise<T>): Promise<T> {
-  const enqueue = queues.get(store) ?? createQueue();
-  queues.set(store, enqueue);
-  return enqueue(change);
+  return queueOf(store)(change);
 }

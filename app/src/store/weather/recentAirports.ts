@@ -1,4 +1,4 @@
-import { readSetting, writeSetting, type Setting } from '../settings/setting.ts';
+import { editSetting, type Setting } from '../settings/setting.ts';
 import type { Store } from '../Store.ts';
 
 const MAX_RECENT = 10;
@@ -10,8 +10,8 @@ export const recentAirportsSetting: Setting<string[]> = {
   backedUp: true,
 };
 
-export async function rememberAirport(store: Store, code: string): Promise<void> {
-  const earlier = await readSetting(store, recentAirportsSetting);
-  const recent = [...new Set([code, ...earlier])].slice(0, MAX_RECENT);
-  await writeSetting(store, recentAirportsSetting, recent);
+export function rememberAirport(store: Store, code: string): Promise<void> {
+  return editSetting(store, recentAirportsSetting, (earlier) =>
+    [...new Set([code, ...earlier])].slice(0, MAX_RECENT),
+  );
 }

@@ -2,10 +2,9 @@ import type { Line } from '@checkride/core/worksheet';
 import type { ReactNode } from 'react';
 
 import { Card } from '../Card.tsx';
+import { keepUnits } from '../keepUnits.ts';
 import { Stack } from '../Stack.tsx';
 import { Text } from '../Text.tsx';
-
-const SPACE_BEFORE_UNIT = /(\d) (?=(?:°C|lb|in|ft|kt|gal|NM|SM|min)\b)/g;
 
 /** Labelled facts or lines of working, on one card. */
 export function LineList({ lines }: { lines: readonly Line[] }): ReactNode {
@@ -16,7 +15,7 @@ export function LineList({ lines }: { lines: readonly Line[] }): ReactNode {
           <Text variant="caption" tone="muted">
             {label}
           </Text>
-          <Text variant="small">{text.replace(SPACE_BEFORE_UNIT, '$1\u00a0')}</Text>
+          <Text variant="small">{keepUnits(text)}</Text>
         </Stack>
       ))}
     </Card>

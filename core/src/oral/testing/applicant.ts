@@ -1,7 +1,7 @@
+import { RADIANS_PER_DEGREE as RADIANS } from '../../units/index.ts';
+
 // An applicant who answers from nothing but a question's own words, with the rules and limits by
 // heart and none of the app's code. Each solver gives every answer that a sound method leads to.
-
-const RADIANS = Math.PI / 180;
 
 const numbersIn = (text: string) =>
   [...text.replaceAll('−', '-').matchAll(/-?\d[\d,]*(?:\.\d+)?/g)].map(([n]) =>

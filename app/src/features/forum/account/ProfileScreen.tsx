@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 import { useDiscardGuard } from '#ui/useDiscardGuard.ts';
+import { useExit } from '#ui/useExit.ts';
 
 import { MembersOnly } from '../session/MembersOnly.tsx';
 import { useSession } from '../session/useSession.ts';
@@ -18,19 +19,16 @@ export function ProfileScreen(): ReactNode {
 function EditProfile(): ReactNode {
   const navigation = useAppNavigation();
   const { account } = useSession();
-  const [status, setStatus] = useState<'untouched' | 'edited' | 'saved'>('untouched');
-  useDiscardGuard(status === 'edited');
-  // Leaves only after the render that lifts the guard.
-  useEffect(() => {
-    if (status === 'saved') navigation.goBack();
-  }, [navigation, status]);
+  const [isEdited, setEdited] = useState(false);
+  const [leaving, leave] = useExit(() => navigation.goBack());
+  useDiscardGuard(isEdited && !leaving);
 
   return (
     <ProfileForm
       profile={account.profile}
       submitLabel="Save"
-      onChange={() => setStatus('edited')}
-      onDone={() => setStatus('saved')}
+      onChange={() => setEdited(true)}
+      onDone={leave}
     />
   );
 }

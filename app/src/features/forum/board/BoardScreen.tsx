@@ -2,12 +2,13 @@ import type { Board } from '@checkride/core/contract';
 import { mergeBoard } from '@checkride/core/forum';
 import type { StaticScreenProps } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useLayoutEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '#ui/Button.tsx';
 import { EmptyState } from '#ui/EmptyState.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
+import { useTitle } from '#ui/useTitle.ts';
 
 import { useBoardPages } from '../data/queries.ts';
 import { useLive } from '../data/useLive.ts';
@@ -26,7 +27,7 @@ function Threads({ board }: { board: Board }): ReactNode {
   const pages = useBoardPages(board);
   const { posts } = useLive();
   const { name, icon } = BOARD_DETAILS[board];
-  useLayoutEffect(() => navigation.setOptions({ title: name }), [name, navigation]);
+  useTitle(name);
 
   return (
     <Screen

@@ -6,6 +6,7 @@ import type { ZodType } from 'zod';
 import { usePorts } from '#ports/usePorts.ts';
 import { newDraft, type Draft } from '#store/forum/drafts.ts';
 import { useStore } from '#store/useStore.ts';
+import { describeLength } from '#ui/describeLength.ts';
 import type { TextFieldProps } from '#ui/TextField.tsx';
 import { useAction } from '#ui/useAction.ts';
 
@@ -124,10 +125,4 @@ export function useComposer({ target, schema, post, onPosted }: Options): Compos
       <TermsSheet onAccepted={send.run} onClose={() => setAskingTerms(false)} />
     ),
   };
-}
-
-/** A count, once the limit is near. */
-function describeLength(text: string, max: number): string | undefined {
-  const { length } = [...text];
-  return length > 0.8 * max ? `${length} of ${max} characters` : undefined;
 }

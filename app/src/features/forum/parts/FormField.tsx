@@ -3,11 +3,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 
 import { ChoiceGroup, type Choice } from '#ui/ChoiceGroup.tsx';
-import { FieldError } from '#ui/FieldError.tsx';
+import { Field } from '#ui/Field.tsx';
 import type { fieldProps } from '#ui/fieldProps.ts';
 import { IconButton } from '#ui/IconButton.tsx';
-import { Stack } from '#ui/Stack.tsx';
-import { Text } from '#ui/Text.tsx';
 import { TextField, type TextFieldProps } from '#ui/TextField.tsx';
 
 export interface FieldSpec {
@@ -27,24 +25,14 @@ export function FormField({ spec: { input, choices }, ...field }: Props): ReactN
 
   if (choices) {
     return (
-      <Stack gap="xs">
-        <Text variant="small" strong aria-hidden>
-          {input.label}
-        </Text>
+      <Field label={input.label} hint={input.hint} error={field.error}>
         <ChoiceGroup
           label={input.label}
           choices={choices}
           value={field.value}
           onChange={field.onChangeText}
         />
-        {field.error ? (
-          <FieldError message={field.error} />
-        ) : (
-          <Text variant="caption" tone="muted">
-            {input.hint}
-          </Text>
-        )}
-      </Stack>
+      </Field>
     );
   }
   if (!input.secureTextEntry) return <TextField {...input} {...field} />;

@@ -1,10 +1,10 @@
 import { mergeThread } from '@checkride/core/forum';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Screen } from '#ui/Screen.tsx';
 import { Text } from '#ui/Text.tsx';
-import { useAppNavigation } from '#ui/useAppNavigation.ts';
+import { useTitle } from '#ui/useTitle.ts';
 
 import { isGone } from '../data/failures.ts';
 import { useThreadPages } from '../data/queries.ts';
@@ -35,7 +35,6 @@ export function ThreadScreen({ route: { params } }: StaticScreenProps<Params>): 
 }
 
 function OpenThread({ threadId, at }: Params): ReactNode {
-  const navigation = useAppNavigation();
   const { account } = useSession();
   const { posts } = useLive();
   const [from, setFrom] = useState(at);
@@ -44,9 +43,7 @@ function OpenThread({ threadId, at }: Params): ReactNode {
   const conversation = mergeThread(pages.data?.pages ?? [], posts);
 
   const board = conversation?.thread.board;
-  useLayoutEffect(() => {
-    if (board) navigation.setOptions({ title: BOARD_DETAILS[board].name });
-  }, [board, navigation]);
+  useTitle(board && BOARD_DETAILS[board].name);
 
   // The box also shows while the thread cannot be loaded, since it may hold an unsent reply.
   const footer =

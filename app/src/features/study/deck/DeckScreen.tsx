@@ -8,7 +8,7 @@ import { writeSetting } from '#store/settings/setting.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
 import { useStore } from '#store/useStore.ts';
 import { Loaded } from '#ui/Loaded.tsx';
-import { useBackgroundSave } from '#ui/useBackgroundSave.ts';
+import { useFailureToast } from '#ui/toast/useFailureToast.ts';
 import { useTitle } from '#ui/useTitle.ts';
 
 import { DeckPlayer } from './DeckPlayer.tsx';
@@ -18,12 +18,12 @@ import { NoCards } from './NoCards.tsx';
 export function DeckScreen({ route }: StaticScreenProps<{ deckId: string }>): ReactNode {
   const { deckId } = route.params;
   const store = useStore();
-  const save = useBackgroundSave('Your place in the deck could not be saved.');
+  const showFailure = useFailureToast('Your place in the deck could not be saved.');
   const opened = useLiveQuery(watchDeck, deckId);
   useTitle(opened.data?.deck?.name);
 
   const savePlace = (place: DeckPlace) =>
-    save(writeSetting(store, deckPlaceSetting(deckId), place));
+    void writeSetting(store, deckPlaceSetting(deckId), place).catch(showFailure);
 
   return (
     <Loaded value={opened}>

@@ -11,7 +11,8 @@ import {
 } from '@checkride/core/study';
 import { useState } from 'react';
 
-import { markCard, type Undo } from '#store/progress/markCard.ts';
+import { markCard } from '#store/progress/markCard.ts';
+import type { Undo } from '#store/Undo.ts';
 import { useStore } from '#store/useStore.ts';
 import { useAction } from '#ui/useAction.ts';
 

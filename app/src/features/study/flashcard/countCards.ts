@@ -1,3 +1,3 @@
-export function countCards(count: number): string {
-  return count === 1 ? '1 card' : `${count.toLocaleString('en-US')} cards`;
-}
+import { countOf } from '@checkride/core/numbers';
+
+export const countCards = (count: number): string => countOf(count, 'card');

@@ -1,4 +1,5 @@
 import { countMemorySteps, type Procedure } from '@checkride/core/drills';
+import { countOf } from '@checkride/core/numbers';
 import type { ReactNode } from 'react';
 
 import { procedures } from '#catalog/procedures.ts';
@@ -12,17 +13,14 @@ interface Props {
 export function ProcedureList({ onChoose }: Props): ReactNode {
   return (
     <ListGroup>
-      {procedures.map((procedure) => {
-        const count = countMemorySteps(procedure);
-        return (
-          <ListRow
-            key={procedure.id}
-            title={procedure.title}
-            detail={`${count} memory ${count === 1 ? 'step' : 'steps'}`}
-            onPress={() => onChoose(procedure)}
-          />
-        );
-      })}
+      {procedures.map((procedure) => (
+        <ListRow
+          key={procedure.id}
+          title={procedure.title}
+          detail={countOf(countMemorySteps(procedure), 'memory step')}
+          onPress={() => onChoose(procedure)}
+        />
+      ))}
     </ListGroup>
   );
 }

@@ -2,12 +2,13 @@ import { cardFormSchema, MAX_CARD_TEXT_LENGTH } from '@checkride/core/ownCards';
 import type { Card, Deck } from '@checkride/core/study';
 import { revalidateLogic, useForm, useStore as useFormState } from '@tanstack/react-form';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
 import { addCards, deleteCard, updateCard } from '#store/cards/editCards.ts';
 import { useStore } from '#store/useStore.ts';
 import { Button } from '#ui/Button.tsx';
+import { describeLength } from '#ui/describeLength.ts';
 import { fieldProps } from '#ui/fieldProps.ts';
 import { Screen } from '#ui/Screen.tsx';
 import { Row } from '#ui/Stack.tsx';
@@ -18,17 +19,12 @@ import { useToast } from '#ui/toast/useToast.ts';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 import { useDiscardGuard } from '#ui/useDiscardGuard.ts';
+import { useExit } from '#ui/useExit.ts';
 
 const SIDES = [
   { name: 'question', label: 'Question' },
   { name: 'answer', label: 'Answer' },
 ] as const;
-
-/** The count appears only once the limit is near. */
-const lengthHint = ({ length }: string) =>
-  length > 0.8 * MAX_CARD_TEXT_LENGTH
-    ? `${length} of ${MAX_CARD_TEXT_LENGTH} characters`
-    : undefined;
 
 /** Edits `card`, or adds cards to `deck` when there is none. */
 export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode {
@@ -38,7 +34,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
   const questionBox = useRef<ComponentRef<typeof TextInput>>(null);
   const answerBox = useRef<ComponentRef<typeof TextInput>>(null);
   const [questions, setQuestions] = useState(() => deck.cards.map(({ question }) => question));
-  const [done, setDone] = useState(false);
+  const [leaving, leave] = useExit(() => navigation.popTo('Category', { categoryId: deck.id }));
 
   const form = useForm({
     defaultValues: { question: card?.question ?? '', answer: card?.answer ?? '' },
@@ -52,7 +48,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
     async onSubmit({ value, meta, formApi }) {
       await (card ? updateCard(store, card.id, value) : addCards(store, deck.id, [value]));
       toast.show({ message: 'Card saved' });
-      if (!meta.addAnother) return setDone(true);
+      if (!meta.addAnother) return leave();
       setQuestions([...questions, value.question]);
       formApi.reset();
       questionBox.current?.focus();
@@ -64,15 +60,11 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
   );
   const remove = useAction(async (id: string) => {
     toast.show({ message: 'Card deleted', undo: await deleteCard(store, id) });
-    setDone(true);
+    leave();
   }, 'The card could not be deleted.');
 
   const changed = useFormState(form.store, (state) => !state.isDefaultValue);
-  useDiscardGuard(changed && !done);
-  // Leaving waits for a render, by which time the guard has stood down.
-  useEffect(() => {
-    if (done) navigation.popTo('Category', { categoryId: deck.id });
-  }, [done, navigation, deck.id]);
+  useDiscardGuard(changed && !leaving);
 
   // With large text, a footer and the keyboard together would leave no room to type.
   const buttonsScroll = useFontScale() > 1.3;
@@ -85,7 +77,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
           variant="outlined"
           tone="danger"
           grow
-          disabled={done}
+          disabled={leaving}
           onPress={() => remove.run(card.id)}
         />
       ) : (
@@ -93,11 +85,11 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
           label="Save, add another"
           variant="outlined"
           grow
-          disabled={done}
+          disabled={leaving}
           onPress={() => save.run(true)}
         />
       )}
-      <Button label="Save" grow disabled={done} onPress={() => save.run(false)} />
+      <Button label="Save" grow disabled={leaving} onPress={() => save.run(false)} />
     </Row>
   );
 
@@ -114,7 +106,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
               ref={name === 'question' ? questionBox : answerBox}
               autoFocus={name === 'question' && !card}
               label={label}
-              hint={lengthHint(field.state.value)}
+              hint={describeLength(field.state.value, MAX_CARD_TEXT_LENGTH)}
               multiline
             />
           )}

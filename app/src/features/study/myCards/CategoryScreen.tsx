@@ -13,8 +13,8 @@ import { List } from '#ui/List.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Row } from '#ui/Stack.tsx';
+import { useFailureToast } from '#ui/toast/useFailureToast.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
-import { useBackgroundSave } from '#ui/useBackgroundSave.ts';
 import { useTitle } from '#ui/useTitle.ts';
 
 import { NoCards } from '../deck/NoCards.tsx';
@@ -27,8 +27,11 @@ export function CategoryScreen({ route }: StaticScreenProps<{ categoryId: string
   useTitle(category.data?.name);
 
   // The app may once have stopped between writing a card and counting it.
-  const save = useBackgroundSave('The card count could not be updated.');
-  useEffect(() => save(recountCards(store, categoryId)), [save, store, categoryId]);
+  const showFailure = useFailureToast('The card count could not be updated.');
+  useEffect(
+    () => void recountCards(store, categoryId).catch(showFailure),
+    [showFailure, store, categoryId],
+  );
 
   return (
     <Loaded value={category}>

@@ -28,7 +28,7 @@ import { TaskResultCard } from './TaskResultCard.tsx';
 
 export function DebriefView({ oral }: { oral: OralRecord }): ReactNode {
   const navigation = useAppNavigation();
-  const { sharing } = usePorts();
+  const { documents } = usePorts();
   const [worked, setWorked] = useState<ComputedQuestion | null>(null);
   useTitle('Debrief');
 
@@ -38,14 +38,15 @@ export function DebriefView({ oral }: { oral: OralRecord }): ReactNode {
   const sound = tasks.filter(({ misses }) => misses.length === 0);
 
   const written = () => debriefDocument(oral, standard, oral.startedAt);
-  const print = useAction(() => sharing.print(written().html), 'The debrief could not be printed.');
+  const print = useAction(
+    () => documents.print(written().html),
+    'The debrief could not be printed.',
+  );
   const share = useAction(
     () =>
-      sharing.shareText({
-        name: `mock-oral-${dayOf(oral.startedAt)}.txt`,
-        mimeType: 'text/plain',
-        text: written().text,
-      }),
+      documents.save({ name: `mock-oral-${dayOf(oral.startedAt)}.txt`, mimeType: 'text/plain' }, [
+        written().text,
+      ]),
     'The debrief could not be shared.',
   );
 

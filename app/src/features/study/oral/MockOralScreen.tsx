@@ -6,8 +6,8 @@ import { useState, type ReactNode } from 'react';
 import { loadOralMaterial } from '#catalog/oralMaterial.ts';
 import type { OralRecord } from '#store/orals/oralSettings.ts';
 import { startOral, watchOrals } from '#store/orals/orals.ts';
+import { chooseCertificate } from '#store/reviews/chooseCertificate.ts';
 import { studyGoalSetting } from '#store/reviews/studyGoalSetting.ts';
-import { writeSetting } from '#store/settings/setting.ts';
 import { useSetting } from '#store/settings/useSetting.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
 import { useStore } from '#store/useStore.ts';
@@ -58,10 +58,10 @@ function Lobby({ orals }: { orals: OralRecord[] }): ReactNode {
   const debriefed = orals.filter(({ finished, answers }) => finished && answers.length > 0);
   const open = (oralId: string): void => navigation.navigate('OralSitting', { oralId });
 
-  const choose = useAction(async (chosen: Certificate) => {
-    if (goal.data)
-      await writeSetting(store, studyGoalSetting, { ...goal.data, certificate: chosen });
-  }, 'Your certificate could not be saved.');
+  const choose = useAction(
+    (chosen: Certificate) => chooseCertificate(store, chosen),
+    'Your certificate could not be saved.',
+  );
 
   const start = useAction(async () => {
     setTried(true);

@@ -56,7 +56,7 @@ test('a question is read aloud, ticked against its key points, and followed up',
   await screen.findByText('1 of 2 right');
   expect(voice.stop).toHaveBeenCalled();
   await press('Share');
-  expect(ports.sharing.shareText.mock.calls[0][0].text).toContain(
+  expect(ports.documents.save.mock.calls[0][1].join('')).toContain(
     `Left out: ${keyPoints.slice(1).join('; ')}`,
   );
 });

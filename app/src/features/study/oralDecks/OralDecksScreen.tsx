@@ -3,8 +3,7 @@ import { tally } from '@checkride/core/study';
 import type { ReactNode } from 'react';
 
 import { watchOralDecks } from '#store/progress/watchDeck.ts';
-import { studyGoalSetting } from '#store/reviews/studyGoalSetting.ts';
-import { readSetting, writeSetting } from '#store/settings/setting.ts';
+import { chooseCertificate } from '#store/reviews/chooseCertificate.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
 import { useStore } from '#store/useStore.ts';
 import { Loaded } from '#ui/Loaded.tsx';
@@ -22,10 +21,10 @@ export function OralDecksScreen(): ReactNode {
   const navigation = useAppNavigation();
   const store = useStore();
   const oral = useLiveQuery(watchOralDecks);
-  const choose = useAction(async (certificate: Certificate) => {
-    const goal = await readSetting(store, studyGoalSetting);
-    await writeSetting(store, studyGoalSetting, { ...goal, certificate });
-  }, 'Your certificate could not be saved.');
+  const choose = useAction(
+    (chosen: Certificate) => chooseCertificate(store, chosen),
+    'Your certificate could not be saved.',
+  );
 
   return (
     <Screen>

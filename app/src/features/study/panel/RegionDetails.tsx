@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { aircraftDecks } from '#catalog/aircraftDecks.ts';
+import { aircraftCards } from '#catalog/aircraftDecks.ts';
 import { Banner } from '#ui/Banner.tsx';
 import { Button } from '#ui/Button.tsx';
 import { IconButton } from '#ui/IconButton.tsx';
@@ -28,9 +28,7 @@ export function RegionDetails({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const landscape = useLandscape();
-  const cards = aircraftDecks
-    .flatMap((deck) => deck.cards)
-    .filter(({ id }) => region.cards.includes(id));
+  const cards = aircraftCards.filter(({ id }) => region.cards.includes(id));
   useAnnouncement(`${region.name}. ${region.about}`);
 
   return (

@@ -1,4 +1,5 @@
 import { MAX_MINUTES, minutesNeeded, type StudyGoal, type Workload } from '@checkride/core/goal';
+import { formatCount } from '@checkride/core/numbers';
 import type { ReactNode } from 'react';
 
 import { loadWorkload } from '#store/reviews/loadWorkload.ts';
@@ -21,7 +22,7 @@ export function Coverage(props: Props): ReactNode {
 
 function Verdict({ goal, now, onUseMinutes, workload }: Props & { workload: Workload }): ReactNode {
   const { unseenItems, unseenSeconds } = workload;
-  const unseen = `what you have not seen (${unseenItems.toLocaleString('en-US')} to go)`;
+  const unseen = `what you have not seen (${formatCount(unseenItems)} to go)`;
   const forOneLook = minutesNeeded(goal, workload, now);
   const forThreeLooks = minutesNeeded(goal, { ...workload, unseenSeconds: 3 * unseenSeconds }, now);
 

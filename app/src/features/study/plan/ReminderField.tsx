@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import type { ReminderScheduler } from '#ports/Reminders.ts';
-import { usePorts } from '#ports/usePorts.ts';
 import { Banner } from '#ui/Banner.tsx';
-import { Button } from '#ui/Button.tsx';
 import { CheckRow } from '#ui/CheckRow.tsx';
 import { DateField } from '#ui/DateField.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
+import { OpenSettingsButton } from '#ui/OpenSettingsButton.tsx';
 import { useAction } from '#ui/useAction.ts';
 
 const DEFAULT_TIME = '19:00';
@@ -18,9 +17,7 @@ interface Props {
 }
 
 export function ReminderField({ reminders, time, onChange }: Props): ReactNode {
-  const { openSettings } = usePorts().system;
   const [refused, setRefused] = useState(false);
-  const open = useAction(async () => openSettings?.(), 'Settings could not be opened.');
   const toggle = useAction(async (wanted: boolean) => {
     const allowed = wanted && (await reminders.requestPermission());
     setRefused(wanted && !allowed);
@@ -42,7 +39,7 @@ export function ReminderField({ reminders, time, onChange }: Props): ReactNode {
           tone="caution"
           message="Notifications are off for this app. Allow them in Settings, then turn the reminder on."
         >
-          <Button label="Open settings" variant="outlined" onPress={open.run} />
+          <OpenSettingsButton variant="outlined" />
         </Banner>
       )}
       {time !== null && (

@@ -4,7 +4,7 @@ import { DEFAULT_MINUTES, type StudyPlan } from '@checkride/core/goal';
 import { goalFormSchema } from '@checkride/core/goalForm';
 import { MINUTE } from '@checkride/core/time';
 import { revalidateLogic, useForm, useStore as useFormState } from '@tanstack/react-form';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useNow } from '#ports/useNow.ts';
 import { usePorts } from '#ports/usePorts.ts';
@@ -13,14 +13,15 @@ import { useStore } from '#store/useStore.ts';
 import { Button } from '#ui/Button.tsx';
 import { ChoiceGroup, type Choice } from '#ui/ChoiceGroup.tsx';
 import { DateField } from '#ui/DateField.tsx';
+import { Field } from '#ui/Field.tsx';
 import { fieldProps } from '#ui/fieldProps.ts';
 import { NumberField } from '#ui/NumberField.tsx';
 import { Screen } from '#ui/Screen.tsx';
-import { Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 import { useDiscardGuard } from '#ui/useDiscardGuard.ts';
+import { useExit } from '#ui/useExit.ts';
 
 import { Coverage } from './Coverage.tsx';
 import { ReminderField } from './ReminderField.tsx';
@@ -37,7 +38,7 @@ export function StudyPlanForm({ saved }: { saved: StudyPlan }): ReactNode {
   const { reminders, system } = usePorts();
   const now = useNow(MINUTE);
   const schema = goalFormSchema(dayOf(now), system.locale);
-  const [finished, setFinished] = useState(false);
+  const [leaving, leave] = useExit(() => navigation.goBack());
 
   const form = useForm({
     defaultValues: { ...saved, minutesPerDay: saved.minutesPerDay?.toString() ?? '' },
@@ -45,18 +46,14 @@ export function StudyPlanForm({ saved }: { saved: StudyPlan }): ReactNode {
     validators: { onDynamic: schema },
     async onSubmit({ value }) {
       await saveStudyPlan(store, reminders, schema.parse(value));
-      setFinished(true);
+      leave();
     },
   });
   const save = useAction(() => form.handleSubmit(), 'Your plan could not be saved.');
   const draft = schema.safeParse(useFormState(form.store, ({ values }) => values)).data;
   const untouched = useFormState(form.store, ({ isDefaultValue }) => isDefaultValue);
 
-  useDiscardGuard(!untouched && !finished);
-  // Leaves only after the render that lifts the guard.
-  useEffect(() => {
-    if (finished) navigation.goBack();
-  }, [navigation, finished]);
+  useDiscardGuard(!untouched && !leaving);
 
   return (
     <Screen footer={<Button label="Save" busy={save.pending} onPress={save.run} />}>
@@ -65,22 +62,21 @@ export function StudyPlanForm({ saved }: { saved: StudyPlan }): ReactNode {
       </Text>
       <form.Field name="certificate">
         {({ state, handleChange }) => (
-          <Stack gap="xs">
-            <Text variant="small" strong aria-hidden>
-              Certificate
-            </Text>
+          <Field
+            label="Certificate"
+            hint={
+              state.value
+                ? `You will see the rules and standards for ${state.value} pilots.`
+                : 'You will see only what holds for both.'
+            }
+          >
             <ChoiceGroup
               label="Certificate"
               choices={CERTIFICATES}
               value={state.value}
               onChange={handleChange}
             />
-            <Text variant="caption" tone="muted">
-              {state.value
-                ? `You will see the rules and standards for ${state.value} pilots.`
-                : 'You will see only what holds for both.'}
-            </Text>
-          </Stack>
+          </Field>
         )}
       </form.Field>
       <form.Field name="examDate">

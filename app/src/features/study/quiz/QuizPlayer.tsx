@@ -10,9 +10,9 @@ import { Button } from '#ui/Button.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
+import { useFailureToast } from '#ui/toast/useFailureToast.ts';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
-import { useBackgroundSave } from '#ui/useBackgroundSave.ts';
 import { useKeys } from '#ui/useKeys.ts';
 import { useReducedMotion } from '#ui/useReducedMotion.ts';
 
@@ -28,7 +28,7 @@ const KEY_HINTS = ['A to D answer', 'Enter goes on'];
 export function QuizPlayer({ quiz: { questions, ...quiz } }: { quiz: Quiz }): ReactNode {
   const navigation = useAppNavigation();
   const store = useStore();
-  const save = useBackgroundSave('That answer could not be saved to your progress.');
+  const showFailure = useFailureToast('That answer could not be saved to your progress.');
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const animated = !useReducedMotion();
   const [startedAt] = useState(store.now);
@@ -44,7 +44,7 @@ export function QuizPlayer({ quiz: { questions, ...quiz } }: { quiz: Quiz }): Re
     const answered = choose(run, choice);
     if (!question || answered === run) return;
     setRun(answered);
-    save(recordQuizAnswer(store, question.card, choice === question.card.answer));
+    recordQuizAnswer(store, question.card, choice === question.card.answer).catch(showFailure);
   }
 
   const finish = useAction(async () => {

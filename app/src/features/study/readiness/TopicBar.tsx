@@ -1,3 +1,4 @@
+import { formatCount } from '@checkride/core/numbers';
 import type { Topic } from '@checkride/core/plan';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -14,7 +15,7 @@ import { RecallBar } from './RecallBar.tsx';
 
 /** One bar of the chart, which opens practice on its subject. */
 export function TopicBar({ topic, onPress }: { topic: Topic; onPress: () => void }): ReactNode {
-  const seen = `${topic.seen.toLocaleString('en-US')} of ${topic.total.toLocaleString('en-US')} seen`;
+  const seen = `${formatCount(topic.seen)} of ${formatCount(topic.total)} seen`;
   return (
     <Touchable accessibilityHint="Opens practice" onPress={onPress} style={styles.row}>
       <Row>

@@ -2,8 +2,9 @@ import { answerItem, skipItem, type Review } from '@checkride/core/plan';
 import type { Card, Mark } from '@checkride/core/study';
 import { useState } from 'react';
 
-import { markCard, type Undo } from '#store/progress/markCard.ts';
+import { markCard } from '#store/progress/markCard.ts';
 import { loadTurn, type Turn } from '#store/reviews/todayRun.ts';
+import type { Undo } from '#store/Undo.ts';
 import { useStore } from '#store/useStore.ts';
 import { useAction } from '#ui/useAction.ts';
 

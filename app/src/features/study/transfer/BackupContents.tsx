@@ -1,4 +1,5 @@
 import type { Kind } from '@checkride/core/backup';
+import { formatCount } from '@checkride/core/numbers';
 import { formatDate } from '@checkride/core/time';
 import type { ReactNode } from 'react';
 
@@ -38,7 +39,7 @@ export function BackupContents({
         {LABELS.map(([kind, label]) => (
           <Row key={kind} accessible>
             <Text grow>{label}</Text>
-            <Text mono>{(counts[kind] ?? 0).toLocaleString('en-US')}</Text>
+            <Text mono>{formatCount(counts[kind] ?? 0)}</Text>
           </Row>
         ))}
       </Card>

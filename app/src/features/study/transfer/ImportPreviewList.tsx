@@ -1,4 +1,5 @@
 import type { ImportPlan, Problem } from '@checkride/core/cards';
+import { countOf, formatCount } from '@checkride/core/numbers';
 import { useState, type ReactNode } from 'react';
 
 import type { ImportPreview, ImportRequest } from '#store/transfer/importCards.ts';
@@ -23,11 +24,9 @@ export function ImportPreviewList({ preview, onChange }: Props): ReactNode {
   const { unused, separator } = preview.sheet;
   const [wantsProblems, setWantsProblems] = useState<boolean>();
   const showsProblems = problems.length > 0 && (wantsProblems ?? cards.length === 0);
-  const problemCount = problems.length.toLocaleString('en-US');
 
   const leftOut = [
-    problems.length > 0 &&
-      `${problemCount} ${problems.length === 1 ? 'row' : 'rows'} cannot be used.`,
+    problems.length > 0 && `${countOf(problems.length, 'row')} cannot be used.`,
     duplicates > 0 && `${countCards(duplicates)} will be skipped as already there.`,
     unused.length > 0 && `Not imported: ${unused.join(', ')}.`,
   ].filter(Boolean);
@@ -45,7 +44,7 @@ export function ImportPreviewList({ preview, onChange }: Props): ReactNode {
               label="Show"
               choices={[
                 { value: false, label: countCards(cards.length) },
-                { value: true, label: `${problemCount} not usable` },
+                { value: true, label: `${formatCount(problems.length)} not usable` },
               ]}
               value={showsProblems}
               onChange={setWantsProblems}

@@ -1,4 +1,4 @@
-import { Refusal, type Pace } from '@checkride/core/work';
+import { InputError, type Pace } from '@checkride/core/work';
 import { useEffect, useRef, useState } from 'react';
 
 import { describeError } from '#ui/describeError.ts';
@@ -39,7 +39,7 @@ export function useJob(): Job {
         () => setState({}),
         (error: unknown) => {
           const cause =
-            error instanceof Refusal ? error.message : `That failed (${describeError(error)}).`;
+            error instanceof InputError ? error.message : `That failed (${describeError(error)}).`;
           setState({
             outcome: signal.aborted
               ? { tone: 'caution', message: `Canceled. ${ifStopped}` }

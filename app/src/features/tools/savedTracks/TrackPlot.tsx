@@ -1,3 +1,4 @@
+import { countOf } from '@checkride/core/numbers';
 import { fitMap } from '@checkride/core/plot';
 import { formatElapsed } from '@checkride/core/time';
 import { gapsIn, splitAtGaps, type TrackPoint } from '@checkride/core/track';
@@ -54,8 +55,8 @@ export function TrackPlot({ points }: { points: readonly TrackPoint[] }): ReactN
       </Text>
       {gaps.length > 0 && (
         <Text variant="caption" tone="caution">
-          No GPS for {formatElapsed(timeLost)}, in {gaps.length}{' '}
-          {gaps.length === 1 ? 'gap' : 'gaps'}. A gap is dashed and counts as a straight line.
+          No GPS for {formatElapsed(timeLost)}, in {countOf(gaps.length, 'gap')}. A gap is dashed
+          and counts as a straight line.
         </Text>
       )}
     </Stack>

@@ -36,16 +36,16 @@ interface Props {
 export function TrackReview({ track, points }: Props): ReactNode {
   const { id, name, startedAt, endedAt, distanceNm } = track;
   const store = useStore();
-  const { sharing } = usePorts();
+  const { documents } = usePorts();
   const { confirm } = useDialogs();
   const navigation = useAppNavigation();
   const format = useNumberFormat();
   const [renaming, setRenaming] = useState(false);
 
-  const share = useAction(
-    (type: TrackFormat) => sharing.shareText(trackFile({ name, startedAt, points }, type)),
-    'The track could not be shared.',
-  );
+  const share = useAction((type: TrackFormat) => {
+    const { text, ...file } = trackFile({ name, startedAt, points }, type);
+    return documents.save(file, [text]);
+  }, 'The track could not be shared.');
 
   const remove = useAction(async () => {
     const confirmed = await confirm({

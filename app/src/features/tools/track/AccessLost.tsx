@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { usePorts } from '#ports/usePorts.ts';
 import type { Recorder } from '#store/tracks/openRecorder.ts';
 import { Banner } from '#ui/Banner.tsx';
 import { Button } from '#ui/Button.tsx';
+import { OpenSettingsButton } from '#ui/OpenSettingsButton.tsx';
 import { Row } from '#ui/Stack.tsx';
 import { useAction } from '#ui/useAction.ts';
 import { ACCESS_PROBLEMS } from './accessProblems.ts';
@@ -13,9 +13,7 @@ interface Props {
 }
 
 export function AccessLost({ access, recorder }: Props): ReactNode {
-  const { openSettings } = usePorts().system;
   const { icon, title } = ACCESS_PROBLEMS[access];
-  const open = useAction(async () => openSettings?.(), 'Settings could not be opened.');
   const retry = useAction(recorder.start, 'Recording could not resume.');
   return (
     <Banner
@@ -25,7 +23,7 @@ export function AccessLost({ access, recorder }: Props): ReactNode {
       message="The flight so far is kept. Change this in settings to carry on, or stop to save it."
     >
       <Row wrap>
-        {openSettings && <Button label="Open settings" grow onPress={open.run} />}
+        <OpenSettingsButton grow />
         <Button
           label="Try again"
           variant="outlined"

@@ -91,8 +91,9 @@ test('Stop asks first, and the saved track is renamed, shared and deleted', asyn
   await screen.findByRole('heading', { name: 'First solo' });
 
   await press('Share as KML');
-  expect(ports.sharing.shareText).toHaveBeenCalledWith(
+  expect(ports.documents.save).toHaveBeenCalledWith(
     expect.objectContaining({ name: '2027-01-07 First solo.kml' }),
+    [expect.stringContaining('<kml')],
   );
 
   await press('Delete track');

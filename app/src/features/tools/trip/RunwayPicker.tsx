@@ -8,11 +8,11 @@ import { useState, type ReactNode } from 'react';
 import { useNow } from '#ports/useNow.ts';
 import { usePorts } from '#ports/usePorts.ts';
 import { BLANK_RUNWAY } from '#store/trip/tripSetting.ts';
-import { AirportSearch } from '#ui/airports/AirportSearch.tsx';
 import { ChoiceGroup } from '#ui/ChoiceGroup.tsx';
-import { Sheet } from '#ui/dialogs/Sheet.tsx';
 import { ListGroup } from '#ui/ListGroup.tsx';
 import { ListRow } from '#ui/ListRow.tsx';
+
+import { AirportSheet } from '../AirportSheet.tsx';
 
 interface Props {
   airport: Airport | undefined;
@@ -28,7 +28,6 @@ export function RunwayPicker({ airport, draft, onFill }: Props): ReactNode {
   const ends = airport ? runwayEnds(airport, magneticVariation(airport, today)) : [];
 
   function choose(chosen: Airport): void {
-    setSearching(false);
     if (chosen === airport) return;
     // The old airport's runway and METAR go with it. Weather that was typed in stays.
     const cleared = draft.metar ? BLANK_RUNWAY : { runwayIdent: null, heading: '', lengthFt: '' };
@@ -54,9 +53,11 @@ export function RunwayPicker({ airport, draft, onFill }: Props): ReactNode {
         />
       )}
       {searching && (
-        <Sheet title="Choose an airport" onClose={() => setSearching(false)}>
-          <AirportSearch autoFocus limit={5} onChoose={choose} />
-        </Sheet>
+        <AirportSheet
+          title="Choose an airport"
+          onChoose={choose}
+          onClose={() => setSearching(false)}
+        />
       )}
     </>
   );

@@ -31,7 +31,7 @@ export function TripScreen(): ReactNode {
 
 function Overview({ trip }: { trip: Trip }): ReactNode {
   const navigation = useAppNavigation();
-  const { sharing } = usePorts();
+  const { documents } = usePorts();
   const store = useStore();
   const toast = useToast();
   const hasRoomForIcons = useFontScale() < 1.5;
@@ -39,7 +39,7 @@ function Overview({ trip }: { trip: Trip }): ReactNode {
   const started = parts.some(({ sheet }) => sheet);
 
   const print = useAction(
-    () => sharing.print(tripPage(trip, store.now())),
+    () => documents.print(tripPage(trip, store.now())),
     'The page could not be printed.',
   );
   const clear = useAction(async () => {

@@ -1,3 +1,4 @@
+import { countOf } from '@checkride/core/numbers';
 import { suggestCategories, UNCATEGORIZED } from '@checkride/core/videos';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Folder from 'lucide-react-native/icons/folder';
@@ -15,7 +16,6 @@ import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
 import { Row } from '#ui/Stack.tsx';
 
-import { countVideos } from '../parts/labels.ts';
 import { useCategoryEditor } from './useCategoryEditor.tsx';
 
 export function CategoriesScreen(): ReactNode {
@@ -33,7 +33,7 @@ export function CategoriesScreen(): ReactNode {
                 key={category.id}
                 icon={Folder}
                 title={category.name}
-                detail={countVideos(category.count)}
+                detail={countOf(category.count, 'video')}
                 actions={
                   category.id !== UNCATEGORIZED.id && (
                     <IconButton

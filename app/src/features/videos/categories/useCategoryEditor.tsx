@@ -1,3 +1,4 @@
+import { countOf } from '@checkride/core/numbers';
 import { UNCATEGORIZED, type VideoCategory } from '@checkride/core/videos';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,8 +15,6 @@ import type { CountedCategory } from '#store/videos/watchLibrary.ts';
 import { NameSheet } from '#ui/dialogs/NameSheet.tsx';
 import { useDialogs } from '#ui/dialogs/useDialogs.ts';
 import { useAction } from '#ui/useAction.ts';
-
-import { countVideos } from '../parts/labels.ts';
 
 interface CategoryEditor {
   add: (name: string) => void;
@@ -55,7 +54,7 @@ export function useCategoryEditor(categories: VideoCategory[]): CategoryEditor {
       title: `Delete “${name}”?`,
       message:
         count > 0
-          ? `Its ${countVideos(count)} will move to ${UNCATEGORIZED.name}.`
+          ? `Its ${countOf(count, 'video')} will move to ${UNCATEGORIZED.name}.`
           : 'It has no videos.',
       confirmLabel: 'Delete',
       destructive: true,

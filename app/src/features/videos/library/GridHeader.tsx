@@ -1,3 +1,4 @@
+import { countOf } from '@checkride/core/numbers';
 import { formatBytes } from '@checkride/core/videos';
 import type { ReactNode } from 'react';
 
@@ -12,7 +13,6 @@ import { space } from '#ui/theme/tokens.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
 import { ClipSummary } from '../parts/ClipSummary.tsx';
-import { countVideos } from '../parts/labels.ts';
 import { TILE_MARGIN } from './VideoTile.tsx';
 
 interface Props {
@@ -39,7 +39,7 @@ export function GridHeader({ library, categoryId }: Props): ReactNode {
       ))}
       <Row wrap spread>
         <Text variant="small" strong>
-          {count !== undefined && countVideos(count)}
+          {count !== undefined && countOf(count, 'video')}
         </Text>
         <Text variant="small" tone="muted">
           {`${formatBytes(library.spaceUsedBytes)} used${categoryId ? ' in all' : ''}`}

@@ -12,7 +12,7 @@ import { Text } from '#ui/Text.tsx';
 import { space } from '#ui/theme/tokens.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 
-import { lengthOf } from '../parts/labels.ts';
+import { lengthOf } from '../parts/lengthOf.ts';
 import { Thumbnail } from '../parts/Thumbnail.tsx';
 
 export const TILE_MARGIN = space.md / 2;

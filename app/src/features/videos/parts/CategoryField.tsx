@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
 import { watchCategories } from '#store/videos/videoCategories.ts';
 import { Chip } from '#ui/Chip.tsx';
+import { Field } from '#ui/Field.tsx';
 import type { fieldProps } from '#ui/fieldProps.ts';
 import { Loaded } from '#ui/Loaded.tsx';
 import { Row, Stack } from '#ui/Stack.tsx';
-import { Text } from '#ui/Text.tsx';
 import { TextField } from '#ui/TextField.tsx';
 
 interface Props extends ReturnType<typeof fieldProps> {
@@ -27,10 +27,7 @@ export function CategoryField({ onSubmit, ...field }: Props): ReactNode {
 
   return (
     <Stack>
-      <Stack gap="xs">
-        <Text variant="small" strong aria-hidden>
-          Category
-        </Text>
+      <Field label="Category">
         <Loaded value={categories}>
           {(existing) => (
             <Row wrap role="radiogroup" aria-label="Category">
@@ -53,7 +50,7 @@ export function CategoryField({ onSubmit, ...field }: Props): ReactNode {
             </Row>
           )}
         </Loaded>
-      </Stack>
+      </Field>
       {typing && (
         <TextField
           {...field}

@@ -8,7 +8,7 @@ import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { radius } from '#ui/theme/tokens.ts';
 
-import { lengthOf } from './labels.ts';
+import { lengthOf } from './lengthOf.ts';
 import { Thumbnail } from './Thumbnail.tsx';
 
 export function ClipSummary({ video, title }: { video: VideoRecord; title: string }): ReactNode {

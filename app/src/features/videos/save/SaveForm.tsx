@@ -1,7 +1,7 @@
 import { UNCATEGORIZED, videoDetailsSchema } from '@checkride/core/videos';
 import { revalidateLogic, useForm, useStore as useFormState } from '@tanstack/react-form';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { usePorts } from '#ports/usePorts.ts';
 import { useStore } from '#store/useStore.ts';
@@ -17,6 +17,7 @@ import { useToast } from '#ui/toast/useToast.ts';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
 import { useDiscardGuard } from '#ui/useDiscardGuard.ts';
+import { useExit } from '#ui/useExit.ts';
 
 import { CategoryField } from '../parts/CategoryField.tsx';
 import { ClipPlayer } from '../parts/ClipPlayer.tsx';
@@ -35,7 +36,7 @@ export function SaveForm({ video, category = UNCATEGORIZED.name, children }: Pro
   const { files } = usePorts();
   const { confirm } = useDialogs();
   const toast = useToast();
-  const [done, setDone] = useState(false);
+  const [leaving, leave] = useExit(() => navigation.popTo('VideoLibrary'));
 
   const form = useForm({
     defaultValues: { title: video.title, category },
@@ -44,7 +45,7 @@ export function SaveForm({ video, category = UNCATEGORIZED.name, children }: Pro
     async onSubmit({ value }) {
       await saveVideo(store, video.id, value);
       toast.show({ message: `Saved in ${value.category.trim()}` });
-      setDone(true);
+      leave();
     },
   });
   const save = useAction(() => form.handleSubmit(), 'The video could not be saved.');
@@ -58,15 +59,11 @@ export function SaveForm({ video, category = UNCATEGORIZED.name, children }: Pro
     });
     if (!sure) return;
     await deleteVideo(store, files, video.id);
-    setDone(true);
+    leave();
   }, 'The recording could not be discarded.');
 
   const changed = useFormState(form.store, (state) => !state.isDefaultValue);
-  useDiscardGuard(changed && !done);
-  // Leaving waits for a render, by which time the guard has stood down.
-  useEffect(() => {
-    if (done) navigation.popTo('VideoLibrary');
-  }, [done, navigation]);
+  useDiscardGuard(changed && !leaving);
 
   const footer = (
     <Row wrap>

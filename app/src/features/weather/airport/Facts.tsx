@@ -1,9 +1,9 @@
+import { keepUnits } from '#ui/keepUnits.ts';
 import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { useFontScale } from '#ui/theme/useFontScale.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { keepUnits } from './keepUnits.ts';
 
 const LARGE_TEXT = 1.3;
 

@@ -3,6 +3,7 @@ import { tripAircraft } from '#catalog/tripAircraft.ts';
 import { Card } from '#ui/Card.tsx';
 import { Divider } from '#ui/Divider.tsx';
 import { Icon } from '#ui/Icon.tsx';
+import { keepUnits } from '#ui/keepUnits.ts';
 import { Section } from '#ui/Section.tsx';
 import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
@@ -26,7 +27,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Facts } from './Facts.tsx';
-import { keepUnits } from './keepUnits.ts';
 import { nameReport, type Observation } from './Observation.ts';
 
 interface Props {

@@ -2,6 +2,7 @@ import { CategoryBadge } from '#ui/airports/CategoryBadge.tsx';
 import { Banner } from '#ui/Banner.tsx';
 import { Card } from '#ui/Card.tsx';
 import { Divider } from '#ui/Divider.tsx';
+import { keepUnits } from '#ui/keepUnits.ts';
 import { Section } from '#ui/Section.tsx';
 import { Row, Stack } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
@@ -19,7 +20,6 @@ import {
 } from '@checkride/core/weather';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { keepUnits } from './keepUnits.ts';
 import { MissingReport } from './MissingReport.tsx';
 import { RawReport } from './RawReport.tsx';
 import { ReportHeading } from './ReportHeading.tsx';

@@ -1,0 +1,2 @@
+/** Takes back the change that returned it. */
+export type Undo = () => Promise<void>;

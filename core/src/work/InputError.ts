@@ -1,0 +1,2 @@
+/** Input that cannot be used. The message tells the user why, and what to do. */
+export class InputError extends Error {}
