@@ -17,14 +17,7 @@ export type {
   VisibleMessage,
 } from './models.ts';
 export { problemSchema, Refusal, type Problem, type Result } from './problems.ts';
-export {
-  assertFresh,
-  assertMayPost,
-  isListed,
-  maskMessage,
-  maskPost,
-  maskThread,
-} from './rules.ts';
+export { assertFresh, assertMayPost, isListed, maskMessage, maskPost } from './rules.ts';
 export {
   REPORT_KINDS,
   stationReportSchema,

@@ -22,7 +22,7 @@ export function isListed(opener: MessageStatus, replyCount: number): boolean {
   return opener === 'visible' || (opener === 'deleted' && replyCount > 0);
 }
 
-export function maskThread(thread: Thread, blocked: ReadonlySet<string>): Thread {
+function maskThread(thread: Thread, blocked: ReadonlySet<string>): Thread {
   return thread.author && blocked.has(thread.author.id)
     ? { ...thread, title: null, author: null, isListed: false }
     : thread;
