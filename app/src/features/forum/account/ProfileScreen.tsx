@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
-import { useDiscardGuard } from '#ui/useDiscardGuard.ts';
-import { useExit } from '#ui/useExit.ts';
+import { useFormExit } from '#ui/useFormExit.ts';
 
 import { MembersOnly } from '../session/MembersOnly.tsx';
 import { useSession } from '../session/useSession.ts';
@@ -20,15 +19,15 @@ function EditProfile(): ReactNode {
   const navigation = useAppNavigation();
   const { account } = useSession();
   const [isEdited, setEdited] = useState(false);
-  const [leaving, leave] = useExit(() => navigation.goBack());
-  useDiscardGuard(isEdited && !leaving);
+  const [done, setDone] = useState(false);
+  useFormExit({ changed: isEdited, done }, () => navigation.goBack());
 
   return (
     <ProfileForm
       profile={account.profile}
       submitLabel="Save"
       onChange={() => setEdited(true)}
-      onDone={leave}
+      onDone={() => setDone(true)}
     />
   );
 }

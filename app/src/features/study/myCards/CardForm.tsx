@@ -18,8 +18,7 @@ import { useFontScale } from '#ui/theme/useFontScale.ts';
 import { useToast } from '#ui/toast/useToast.ts';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
-import { useDiscardGuard } from '#ui/useDiscardGuard.ts';
-import { useExit } from '#ui/useExit.ts';
+import { useFormExit } from '#ui/useFormExit.ts';
 
 const SIDES = [
   { name: 'question', label: 'Question' },
@@ -34,7 +33,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
   const questionBox = useRef<ComponentRef<typeof TextInput>>(null);
   const answerBox = useRef<ComponentRef<typeof TextInput>>(null);
   const [questions, setQuestions] = useState(() => deck.cards.map(({ question }) => question));
-  const [leaving, leave] = useExit(() => navigation.popTo('Category', { categoryId: deck.id }));
+  const [done, setDone] = useState(false);
 
   const form = useForm({
     defaultValues: { question: card?.question ?? '', answer: card?.answer ?? '' },
@@ -48,7 +47,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
     async onSubmit({ value, meta, formApi }) {
       await (card ? updateCard(store, card.id, value) : addCards(store, deck.id, [value]));
       toast.show({ message: 'Card saved' });
-      if (!meta.addAnother) return leave();
+      if (!meta.addAnother) return setDone(true);
       setQuestions([...questions, value.question]);
       formApi.reset();
       questionBox.current?.focus();
@@ -60,11 +59,11 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
   );
   const remove = useAction(async (id: string) => {
     toast.show({ message: 'Card deleted', undo: await deleteCard(store, id) });
-    leave();
+    setDone(true);
   }, 'The card could not be deleted.');
 
   const changed = useFormState(form.store, (state) => !state.isDefaultValue);
-  useDiscardGuard(changed && !leaving);
+  useFormExit({ changed, done }, () => navigation.popTo('Category', { categoryId: deck.id }));
 
   // With large text, a footer and the keyboard together would leave no room to type.
   const buttonsScroll = useFontScale() > 1.3;
@@ -77,7 +76,7 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
           variant="outlined"
           tone="danger"
           grow
-          disabled={leaving}
+          disabled={done}
           onPress={() => remove.run(card.id)}
         />
       ) : (
@@ -85,11 +84,11 @@ export function CardForm({ deck, card }: { deck: Deck; card?: Card }): ReactNode
           label="Save, add another"
           variant="outlined"
           grow
-          disabled={leaving}
+          disabled={done}
           onPress={() => save.run(true)}
         />
       )}
-      <Button label="Save" grow disabled={leaving} onPress={() => save.run(false)} />
+      <Button label="Save" grow disabled={done} onPress={() => save.run(false)} />
     </Row>
   );
 

@@ -20,8 +20,7 @@ import { Screen } from '#ui/Screen.tsx';
 import { Text } from '#ui/Text.tsx';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
-import { useDiscardGuard } from '#ui/useDiscardGuard.ts';
-import { useExit } from '#ui/useExit.ts';
+import { useFormExit } from '#ui/useFormExit.ts';
 
 import { Coverage } from './Coverage.tsx';
 import { ReminderField } from './ReminderField.tsx';
@@ -38,7 +37,7 @@ export function StudyPlanForm({ saved }: { saved: StudyPlan }): ReactNode {
   const { reminders, system } = usePorts();
   const now = useNow(MINUTE);
   const schema = goalFormSchema(dayOf(now), system.locale);
-  const [leaving, leave] = useExit(() => navigation.goBack());
+  const [done, setDone] = useState(false);
 
   const form = useForm({
     defaultValues: { ...saved, minutesPerDay: saved.minutesPerDay?.toString() ?? '' },
@@ -46,14 +45,14 @@ export function StudyPlanForm({ saved }: { saved: StudyPlan }): ReactNode {
     validators: { onDynamic: schema },
     async onSubmit({ value }) {
       await saveStudyPlan(store, reminders, schema.parse(value));
-      leave();
+      setDone(true);
     },
   });
   const save = useAction(() => form.handleSubmit(), 'Your plan could not be saved.');
   const draft = schema.safeParse(useFormState(form.store, ({ values }) => values)).data;
   const untouched = useFormState(form.store, ({ isDefaultValue }) => isDefaultValue);
 
-  useDiscardGuard(!untouched && !leaving);
+  useFormExit({ changed: !untouched, done }, () => navigation.goBack());
 
   return (
     <Screen footer={<Button label="Save" busy={save.pending} onPress={save.run} />}>

@@ -16,8 +16,7 @@ import { TextField } from '#ui/TextField.tsx';
 import { useToast } from '#ui/toast/useToast.ts';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
-import { useDiscardGuard } from '#ui/useDiscardGuard.ts';
-import { useExit } from '#ui/useExit.ts';
+import { useFormExit } from '#ui/useFormExit.ts';
 
 import { CategoryField } from '../parts/CategoryField.tsx';
 import { ClipPlayer } from '../parts/ClipPlayer.tsx';
@@ -36,7 +35,7 @@ export function SaveForm({ video, category = UNCATEGORIZED.name, children }: Pro
   const { files } = usePorts();
   const { confirm } = useDialogs();
   const toast = useToast();
-  const [leaving, leave] = useExit(() => navigation.popTo('VideoLibrary'));
+  const [done, setDone] = useState(false);
 
   const form = useForm({
     defaultValues: { title: video.title, category },
@@ -45,7 +44,7 @@ export function SaveForm({ video, category = UNCATEGORIZED.name, children }: Pro
     async onSubmit({ value }) {
       await saveVideo(store, video.id, value);
       toast.show({ message: `Saved in ${value.category.trim()}` });
-      leave();
+      setDone(true);
     },
   });
   const save = useAction(() => form.handleSubmit(), 'The video could not be saved.');
@@ -59,11 +58,11 @@ export function SaveForm({ video, category = UNCATEGORIZED.name, children }: Pro
     });
     if (!sure) return;
     await deleteVideo(store, files, video.id);
-    leave();
+    setDone(true);
   }, 'The recording could not be discarded.');
 
   const changed = useFormState(form.store, (state) => !state.isDefaultValue);
-  useDiscardGuard(changed && !leaving);
+  useFormExit({ changed, done }, () => navigation.popTo('VideoLibrary'));
 
   const footer = (
     <Row wrap>
