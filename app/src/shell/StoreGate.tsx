@@ -17,7 +17,7 @@ import { Backdrop } from './Backdrop.tsx';
 /** A page that is reloading holds the database for a moment, which is not worth a message. */
 const RELOAD_MS = 600;
 
-/** Shows its children once the store is open, or why it is not. */
+/** Opens the store for its children, or shows why it cannot. */
 export function StoreGate({ children }: { children: ReactNode }): ReactNode {
   const ports = usePorts();
   const [openElsewhere, setOpenElsewhere] = useState(false);
@@ -37,7 +37,6 @@ export function StoreGate({ children }: { children: ReactNode }): ReactNode {
     return () => clearTimeout(timer);
   }, [store, ports]);
 
-  if (store) return <StoreContext value={store}>{children}</StoreContext>;
   if (opening.status === 'error') {
     return (
       <Backdrop>
@@ -52,8 +51,8 @@ export function StoreGate({ children }: { children: ReactNode }): ReactNode {
       </Backdrop>
     );
   }
-  return (
-    openElsewhere && (
+  if (openElsewhere && !store) {
+    return (
       <Backdrop>
         <EmptyState
           icon={AppWindow}
@@ -61,6 +60,7 @@ export function StoreGate({ children }: { children: ReactNode }): ReactNode {
           message="Close its other tab or window, and it will carry on here."
         />
       </Backdrop>
-    )
-  );
+    );
+  }
+  return <StoreContext value={store ?? null}>{children}</StoreContext>;
 }

@@ -5,13 +5,12 @@ import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 
-import { themeSetting } from '#store/settings/themeSetting.ts';
-import { useSetting } from '#store/settings/useSetting.ts';
 import { themes } from '#ui/theme/themes.ts';
 import { fonts } from '#ui/theme/tokens.ts';
 import { ThemeContext } from '#ui/theme/useTheme.ts';
 
 import { Backdrop } from './Backdrop.tsx';
+import { useThemeChoice } from './useThemeChoice.ts';
 
 const FONT_FILES = {
   [fonts.regular]: Inter_400Regular,
@@ -22,14 +21,13 @@ const FONT_FILES = {
 /** Shows its children in the pilot's theme, once that is known. */
 export function ThemeGate({ children }: { children: ReactNode }): ReactNode {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const setting = useSetting(themeSetting);
+  const choice = useThemeChoice();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
 
   // A browser redraws text when its font arrives. A phone does not.
   const awaitingFonts = Platform.OS !== 'web' && !fontsLoaded && !fontError;
-  if (setting.status === 'loading' || awaitingFonts) return null;
+  if (!choice || awaitingFonts) return null;
 
-  const choice = setting.data ?? themeSetting.fallback;
   return (
     <ThemeContext value={themes[choice === 'system' ? system : choice]}>
       <Backdrop>{children}</Backdrop>

@@ -1,11 +1,7 @@
-import { createRxDatabase } from 'rxdb/plugins/core';
-
 import type { Clock } from '#ports/Clock.ts';
 import type { Storage } from '#ports/Storage.ts';
 
-import { collections } from './collections.ts';
-import { createSqliteStorage } from './sqlite/createSqliteStorage.ts';
-import type { Collections, Store } from './Store.ts';
+import type { Store } from './Store.ts';
 
 interface StorePorts {
   storage: Storage;
@@ -31,29 +27,18 @@ export function openStore(ports: StorePorts): Promise<Store> {
 
 async function connect({ storage, clock }: StorePorts): Promise<Store> {
   const sqlite = await storage.open();
-  let close = sqlite.close;
   try {
-    const database = await createRxDatabase<Collections>({
-      // The name is RxDB's handle within this process. Tables are named after collections alone.
-      name: `checkride-${storage.newId()}`,
-      storage: createSqliteStorage(sqlite),
-      multiInstance: false,
-      eventReduce: true,
-      // Without attachments, RxDB hashes only text.
-      hashFunction: (input) => storage.hash(input as string),
-    });
-    close = async () => {
+    // RxDB is a third of the code needed at launch, and the menu can be drawn without it.
+    const { openCollections } = await import('./openCollections.ts');
+    const collections = await openCollections(sqlite, storage);
+    const close = async (): Promise<void> => {
       opened.delete(storage);
-      await database.close();
+      await collections.close();
       await sqlite.close();
     };
-    const added: Collections = await database.addCollections(collections);
-    const purge = async (): Promise<void> => {
-      for (const collection of Object.values(added)) await collection.storageInstance.cleanup(0);
-    };
-    return { ...added, now: clock.now, newId: storage.newId, hash: storage.hash, purge, close };
+    return { ...collections, now: clock.now, newId: storage.newId, hash: storage.hash, close };
   } catch (error) {
-    await close();
+    await sqlite.close();
     throw error;
   }
 }

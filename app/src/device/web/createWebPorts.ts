@@ -7,6 +7,7 @@ import { createStorage } from '../createStorage.ts';
 import { photoPicker } from '../photoPicker.ts';
 import { speech } from '../speech.ts';
 import { camera } from './camera/camera.ts';
+import { createLaunchTheme } from './createLaunchTheme.ts';
 import { createLocationService } from './createLocationService.ts';
 import { documents } from './documents.ts';
 import { files } from './files.ts';
@@ -27,7 +28,7 @@ export function createWebPorts(serverUrl: string = window.location.origin): Port
     reminders,
     speech,
     storage: createStorage(openDatabase, isWaitingForLock),
-    system: { locale: navigator.language, openSettings: null },
+    system: { locale: navigator.language, openSettings: null, launchTheme: createLaunchTheme() },
     weather: createWeatherService(serverUrl),
   };
 }

@@ -10,12 +10,6 @@ interface Overview {
   own: Tally;
 }
 
-export const NO_PROGRESS: Overview = {
-  aircraft: new Map(),
-  oral: { known: 0, review: 0 },
-  own: { total: 0, known: 0, review: 0 },
-};
-
 /** Progress on every shelf. This runs at launch, so it only counts what can grow large. */
 export function watchOverview(store: Store): Observable<Overview> {
   return combineLatest({

@@ -12,7 +12,7 @@ import { TrainerDrawing } from './TrainerDrawing.tsx';
 /** The drawing takes what the words and margins leave, and gives way to large text. */
 const WIDTH = { words: 205, leastDrawing: 100, mostDrawing: 190 };
 
-export function AircraftHeading({ progress }: { progress: Tally }): ReactNode {
+export function AircraftHeading({ progress }: { progress?: Tally }): ReactNode {
   const room = useWindowDimensions().width - WIDTH.words * useFontScale();
   return (
     <Row>
@@ -20,10 +20,9 @@ export function AircraftHeading({ progress }: { progress: Tally }): ReactNode {
         <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
           {aircraft.shortName}
         </Text>
-        <Text
-          variant="small"
-          tone="muted"
-        >{`${progress.known} of ${progress.total} cards known`}</Text>
+        <Text variant="small" tone="muted">
+          {progress ? `${progress.known} of ${progress.total} cards known` : ' '}
+        </Text>
       </Stack>
       {room >= WIDTH.leastDrawing && <TrainerDrawing width={Math.min(room, WIDTH.mostDrawing)} />}
     </Row>

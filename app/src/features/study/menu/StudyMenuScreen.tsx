@@ -1,10 +1,10 @@
 import { tally } from '@checkride/core/study';
 import Speech from 'lucide-react-native/icons/speech';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { aircraftCards, aircraftDecks } from '#catalog/aircraftDecks.ts';
-import { NO_PROGRESS, watchOverview } from '#store/progress/watchOverview.ts';
+import { watchOverview } from '#store/progress/watchOverview.ts';
 import { useLiveQuery } from '#store/useLiveQuery.ts';
 import { Banner } from '#ui/Banner.tsx';
 import { Button } from '#ui/Button.tsx';
@@ -25,13 +25,15 @@ export function StudyMenuScreen(): ReactNode {
   const navigation = useAppNavigation();
   const overview = useLiveQuery(watchOverview);
   // The tiles work without their counts, so they do not wait for them.
-  const { aircraft, oral, own } = overview.data ?? NO_PROGRESS;
+  const { aircraft, oral, own } = overview.data ?? {};
+  // What lies below the fold follows a frame later.
+  const drawnOnce = useDeferredValue(true, false);
 
   return (
     <Screen footer={<ZuluClock />}>
-      <AircraftHeading progress={tally(aircraftCards, aircraft)} />
+      <AircraftHeading progress={aircraft && tally(aircraftCards, aircraft)} />
       {overview.status === 'error' && (
-        <Banner tone="danger" message="Your progress could not be read, so the counts show zero.">
+        <Banner tone="danger" message="Your progress could not be read.">
           <Button label="Retry" variant="outlined" onPress={overview.retry} />
         </Banner>
       )}
@@ -45,7 +47,7 @@ export function StudyMenuScreen(): ReactNode {
               icon={deckIcon(id)}
               title={name}
               count={countCards(cards.length)}
-              progress={tally(cards, aircraft)}
+              progress={aircraft && tally(cards, aircraft)}
               onPress={() => navigation.navigate('Deck', { deckId: id })}
             />
           ))}
@@ -59,13 +61,13 @@ export function StudyMenuScreen(): ReactNode {
           <Tile
             icon={SquarePen}
             title="My Cards"
-            count={countCards(own.total)}
+            count={own ? countCards(own.total) : ''}
             progress={own}
             onPress={() => navigation.navigate('MyCards')}
           />
         </TileGrid>
       </Section>
-      <Rehearsals />
+      {drawnOnce && <Rehearsals />}
     </Screen>
   );
 }

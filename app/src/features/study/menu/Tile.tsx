@@ -6,7 +6,7 @@ import type { Glyph } from '#ui/Icon.tsx';
 import { IconTile } from '#ui/IconTile.tsx';
 import { Row } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
-import { column, space } from '#ui/theme/tokens.ts';
+import { column, space, typeScale } from '#ui/theme/tokens.ts';
 import { useFontScale } from '#ui/theme/useFontScale.ts';
 
 import { TallyBar, type Progress } from '../flashcard/TallyBar.tsx';
@@ -18,7 +18,8 @@ interface Props {
   title: string;
   /** How much it holds, such as `27 cards`. */
   count: string;
-  progress: Progress;
+  /** Missing until it has been read. */
+  progress?: Progress;
   onPress: () => void;
 }
 
@@ -32,6 +33,7 @@ function useTileBasis() {
 
 export function Tile({ icon, title, count, progress, onPress }: Props): ReactNode {
   const flexBasis = useTileBasis();
+  const tallyHeight = typeScale.caption.lineHeight * useFontScale();
   return (
     <Card onPress={onPress} style={[styles.tile, { flexBasis }]}>
       <View style={styles.heading}>
@@ -45,7 +47,7 @@ export function Tile({ icon, title, count, progress, onPress }: Props): ReactNod
           </Text>
         </Row>
       </View>
-      <TallyBar progress={progress} />
+      {progress ? <TallyBar progress={progress} /> : <View style={{ height: tallyHeight }} />}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { Store } from '#store/Store.ts';
-import { useStore } from '#store/useStore.ts';
+import { useStoreIfOpen } from '#store/useStore.ts';
 
 import { onceSettled } from './onceSettled.ts';
 
@@ -17,12 +17,12 @@ export function useMinutesNeeded(
   goal: StudyGoal | undefined,
   daysToExam: number | null,
 ): number | null {
-  const store = useStore();
+  const store = useStoreIfOpen();
   const focused = useIsFocused();
   const [found, setFound] = useState<{ goal: StudyGoal; minutes: number | null }>();
 
   useEffect(() => {
-    if (!focused || !goal || daysToExam === null) return;
+    if (!store || !focused || !goal || daysToExam === null) return;
     return onceSettled(async (signal) => {
       const minutes = await loadMinutesNeeded(store, goal);
       if (!signal.aborted) setFound({ goal, minutes });
