@@ -39,7 +39,7 @@ function createDialogs(show: Dispatch<SetStateAction<Dialog | null>>): Dialogs {
       : closeThen(next);
 
   return {
-    confirm: ({ title, message, confirmLabel, cancelLabel = 'Cancel', destructive, size }) =>
+    confirm: ({ title, message, confirmLabel, cancelLabel = 'Cancel', destructive }) =>
       new Promise((resolve) => {
         const cancel = closeThen(() => resolve(false));
         show({
@@ -49,11 +49,10 @@ function createDialogs(show: Dispatch<SetStateAction<Dialog | null>>): Dialogs {
             <>
               <Text tone="muted">{message}</Text>
               <Row wrap>
-                <Button label={cancelLabel} variant="outlined" size={size} grow onPress={cancel} />
+                <Button label={cancelLabel} variant="outlined" grow onPress={cancel} />
                 <Button
                   label={confirmLabel}
                   tone={destructive ? 'danger' : 'action'}
-                  size={size}
                   grow
                   onPress={closeThen(() => resolve(true))}
                 />

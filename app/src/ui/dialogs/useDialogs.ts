@@ -3,7 +3,6 @@ import { createContext } from 'react';
 import { useRequiredContext } from '#ports/useRequiredContext.ts';
 
 import type { Glyph } from '../Icon.tsx';
-import type { touch } from '../theme/tokens.ts';
 
 interface Question {
   title: string;
@@ -11,8 +10,6 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
-  /** Of the two buttons. */
-  size?: keyof typeof touch;
 }
 
 interface MenuItem {

@@ -33,9 +33,8 @@ export function promptFor(procedure: Procedure, flight: Flight): PromptProps {
     return {
       tone: 'caution',
       icon: Warning,
-      lead: 'Emergency. What do you do first?',
+      lead: 'Emergency. Touch a control or a button below.',
       message: procedure.situation,
-      detail: 'Touch a control on the panel, or a button below.',
     };
 
   const next = nextCue(flight);

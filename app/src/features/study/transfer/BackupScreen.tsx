@@ -106,11 +106,7 @@ export function BackupScreen(): ReactNode {
             title="Your study"
             detail="Cards, progress, results and settings"
           />
-          <ListRow
-            icon={Plane}
-            title="Your flying"
-            detail="Routes, saved tracks and your airplane"
-          />
+          <ListRow icon={Plane} title="Your flying" detail="Routes, tracks and your airplane" />
         </ListGroup>
       </Section>
       <Section title="Not in a backup">

@@ -1,7 +1,7 @@
 import { SECOND } from '@checkride/core/time';
 import { currentFix } from '@checkride/core/track';
 import Square from 'lucide-react-native/icons/square';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { LocationAccess } from '#ports/LocationService.ts';
 import { useNow } from '#ports/useNow.ts';
 import { usePorts } from '#ports/usePorts.ts';
@@ -9,7 +9,6 @@ import type { Recorder } from '#store/tracks/openRecorder.ts';
 import type { Recording } from '#store/tracks/recording.ts';
 import { Banner } from '#ui/Banner.tsx';
 import { Button } from '#ui/Button.tsx';
-import { useDialogs } from '#ui/dialogs/useDialogs.ts';
 import { Screen } from '#ui/Screen.tsx';
 import { Text } from '#ui/Text.tsx';
 import { useToast } from '#ui/toast/useToast.ts';
@@ -18,6 +17,7 @@ import { useAppNavigation } from '#ui/useAppNavigation.ts';
 import { useScreenAwake } from '#ui/useScreenAwake.ts';
 import { AccessLost } from './AccessLost.tsx';
 import { Instruments } from './Instruments.tsx';
+import { StopSheet } from './StopSheet.tsx';
 
 const DIAGNOSE_EVERY = 3 * SECOND;
 
@@ -29,9 +29,9 @@ interface Props {
 
 export function InFlight({ recorder, recording, access }: Props): ReactNode {
   const { location } = usePorts();
-  const { confirm } = useDialogs();
   const navigation = useAppNavigation();
   const toast = useToast();
+  const [asking, setAsking] = useState(false);
   const now = useNow(SECOND);
   const fix = access === 'granted' ? currentFix(recording.progress, now) : null;
   const hasFix = fix !== null;
@@ -45,14 +45,7 @@ export function InFlight({ recorder, recording, access }: Props): ReactNode {
   }, [hasFix, recorder]);
 
   const stop = useAction(async () => {
-    const confirmed = await confirm({
-      title: 'Stop recording?',
-      message: 'The flight so far will be saved.',
-      confirmLabel: 'Stop and save',
-      cancelLabel: 'Keep recording',
-      size: 'flight',
-    });
-    if (!confirmed) return;
+    setAsking(false);
     const id = await recorder.stop();
     if (id) navigation.navigate('SavedTrack', { id });
     else toast.show({ message: 'No position was received, so there is no track to save.' });
@@ -67,7 +60,7 @@ export function InFlight({ recorder, recording, access }: Props): ReactNode {
           size="flight"
           variant="outlined"
           tone="danger"
-          onPress={stop.run}
+          onPress={() => setAsking(true)}
         />
       }
     >
@@ -83,6 +76,7 @@ export function InFlight({ recorder, recording, access }: Props): ReactNode {
       <Text variant="caption" tone="muted" center>
         {location.advice} Not for navigation.
       </Text>
+      {asking && <StopSheet onStop={stop.run} onClose={() => setAsking(false)} />}
     </Screen>
   );
 }
