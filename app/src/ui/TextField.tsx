@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { Field } from './Field.tsx';
 import { Row } from './Stack.tsx';
+import { Text } from './Text.tsx';
 import { makeStyles } from './theme/makeStyles.ts';
 import { fonts, radius, space, touch, typeScale } from './theme/tokens.ts';
 import { browserFontScale } from './theme/useFontScale.ts';
