@@ -42,6 +42,14 @@ test('an engine fire is flown by touch: controls move, and a wrong position is s
   await expect(result).toContainText('Errors0New best');
 });
 
+test('only the roughness drill shows CARB °F in its yellow band', async ({ page }) => {
+  const coldGauge = page.getByTestId('part-engine-gauges').first();
+  await page.goto('/study/drills/fly/engine-roughness/memory');
+  await expect(coldGauge).toHaveCSS('opacity', '1');
+  await page.goto('/study/drills/fly/wing-fire/memory');
+  await expect(coldGauge).toHaveCSS('opacity', '0');
+});
+
 test('a round of Find the control is won by aiming and touching', async ({ page }) => {
   await page.goto('/study/drills/find');
   const prompt = page.getByRole('main').getByRole('status').first();

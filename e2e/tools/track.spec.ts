@@ -56,6 +56,9 @@ flightTest('a flight recorded offline survives a reload and exports', async ({ p
   await page.getByRole('button', { name: 'Recording now' }).click();
   await expect(readout(page, 'Distance flown: 7.1 NM')).toBeVisible();
 
+  // A bump can land one tap twice, even on the button's top edge.
+  await page.getByRole('button', { name: 'Stop' }).dblclick({ position: { x: 100, y: 4 } });
+  await press(page, 'Keep recording');
   await press(page, 'Stop');
   await press(page, 'Stop and save');
   await expect(page.getByRole('heading', { name: 'KPAO to KSQL' })).toBeVisible();

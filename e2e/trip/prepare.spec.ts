@@ -25,9 +25,8 @@ test('an assignment is prepared, kept and printed', async ({ page }) => {
   });
   await button(page, 'Work it out').tap();
   await expect(page.getByText('4.2 + 2.7 = 6.9 gal')).toBeVisible();
-  await page.goBack();
 
-  await button(page, /^Weight and balance/).tap();
+  await button(page, 'Next: Weight and balance').tap();
   await fill(page, {
     'Empty weight': '850',
     'Empty moment': '112.2',

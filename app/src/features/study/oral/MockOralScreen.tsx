@@ -22,6 +22,7 @@ import { ListRow } from '#ui/ListRow.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
 import { Section } from '#ui/Section.tsx';
+import { Row } from '#ui/Stack.tsx';
 import { Text } from '#ui/Text.tsx';
 import { useAction } from '#ui/useAction.ts';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
@@ -52,16 +53,18 @@ function Lobby({ orals }: { orals: OralRecord[] }): ReactNode {
   const [readAloud, turnReadAloud] = useReadAloud();
   const [tried, setTried] = useState(false);
   const [length, setLength] = useState<OralLength>('short');
+  // The choice counts at once, so that Start need not wait for it to be saved.
+  const [picked, setPicked] = useState<Certificate>();
 
-  const certificate = goal.data?.certificate ?? null;
+  const certificate = picked ?? goal.data?.certificate ?? null;
   const unfinished = orals.find(({ finished }) => !finished);
   const debriefed = orals.filter(({ finished, answers }) => finished && answers.length > 0);
   const open = (oralId: string): void => navigation.navigate('OralSitting', { oralId });
 
-  const choose = useAction(
-    (chosen: Certificate) => chooseCertificate(store, chosen),
-    'Your certificate could not be saved.',
-  );
+  const choose = useAction((chosen: Certificate) => {
+    setPicked(chosen);
+    return chooseCertificate(store, chosen);
+  }, 'Your certificate could not be saved.');
 
   const start = useAction(async () => {
     setTried(true);
@@ -80,12 +83,16 @@ function Lobby({ orals }: { orals: OralRecord[] }): ReactNode {
   return (
     <Screen
       footer={
-        <Button
-          label={unfinished ? 'Start a new oral' : 'Start the oral'}
-          variant={unfinished ? 'outlined' : 'filled'}
-          busy={start.pending}
-          onPress={start.run}
-        />
+        <Row wrap>
+          <Button
+            label={unfinished ? 'Start a new oral' : 'Start the oral'}
+            variant={unfinished ? 'outlined' : 'filled'}
+            busy={start.pending}
+            grow
+            onPress={start.run}
+          />
+          {unfinished && <Button label="Resume" grow onPress={() => open(unfinished.id)} />}
+        </Row>
       }
     >
       {unfinished ? (
@@ -97,7 +104,6 @@ function Lobby({ orals }: { orals: OralRecord[] }): ReactNode {
               index={unfinished.answers.length}
               total={unfinished.questions.length}
             />
-            <Button label="Resume" onPress={() => open(unfinished.id)} />
           </Card>
         </Section>
       ) : (

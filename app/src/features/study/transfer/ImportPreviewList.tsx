@@ -68,11 +68,13 @@ export function ImportPreviewList({ preview, onChange }: Props): ReactNode {
             </>
           ) : (
             <>
+              <Text variant="small">{item.question}</Text>
+              <Text strong tone="action">
+                {item.answer}
+              </Text>
               <Text variant="caption" tone="muted">
                 {item.category}
               </Text>
-              <Text strong>{item.question}</Text>
-              <Text>{item.answer}</Text>
             </>
           )}
         </Card>
