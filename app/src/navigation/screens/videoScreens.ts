@@ -28,7 +28,7 @@ export const videoScreens = {
       async () => (await import('#features/videos/save/SaveVideoScreen.tsx')).SaveVideoScreen,
     ),
     linking: 'save/:videoId',
-    options: { title: 'Save Video' },
+    options: { title: 'Save video' },
   },
   VideoPlayer: {
     screen: lazyScreen(

@@ -1,6 +1,6 @@
 import { formatDate } from '@checkride/core/time';
 import { formatBytes } from '@checkride/core/videos';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,7 +49,7 @@ export function VideoTile({ video, onOptions }: Props): ReactNode {
       </Card>
       <View style={styles.options}>
         <IconButton
-          icon={EllipsisVertical}
+          icon={Ellipsis}
           label={`Options for ${video.title}`}
           tone="muted"
           onPress={() => onOptions(video)}

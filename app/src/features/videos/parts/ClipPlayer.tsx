@@ -35,7 +35,7 @@ export function ClipPlayer({ video, inline = false }: Props): ReactNode {
         message="Its file is damaged or missing. Another player may still open it, if you share it."
       >
         <Button
-          label="Try again"
+          label="Retry"
           variant="outlined"
           onPress={file.status === 'error' ? file.retry : () => setFailed(false)}
         />
