@@ -64,4 +64,4 @@ export function MemberList({ list, empty, releaseLabel, onRelease }: Props): Rea
   );
 }
 
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

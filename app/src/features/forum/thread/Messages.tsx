@@ -56,7 +56,7 @@ export function Messages({ conversation, pages, markedId, postedId }: Props): Re
           </Text>
           <MessageCard message={opener} isMarked={false} onMenu={openMenu} />
           <Text variant="overline" tone="muted" aria-live="polite">
-            {countReplies(thread)}
+            {thread.replyCount === 0 && replies.length > 0 ? 'Replies' : countReplies(thread)}
           </Text>
           {pages.hasPreviousPage && (
             <Button
