@@ -1,7 +1,7 @@
 import { UNCATEGORIZED, videoDetailsSchema } from '@checkride/core/videos';
 import { revalidateLogic, useForm, useStore as useFormState } from '@tanstack/react-form';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { usePorts } from '#ports/usePorts.ts';
 import { useStore } from '#store/useStore.ts';
