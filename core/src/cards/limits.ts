@@ -1,7 +1,7 @@
 import { formatCount } from '../numbers/index.ts';
 import { InputError } from '../work/index.ts';
 
-export const MAX_CARDS = 100_000;
+const MAX_CARDS = 100_000;
 export const MAX_NEW_CATEGORIES = 500;
 export const MAX_TEXT_BYTES = 50e6;
 /** For an Anki package, and again for its notes once unpacked. */
