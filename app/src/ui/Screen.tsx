@@ -58,9 +58,14 @@ export function Screen({ layout = 'scroll', footer, scrollProps, children }: Pro
           {focused && <ToastHost />}
         </View>
         {footer ? (
-          <View style={styles.footerBar}>
-            <View style={styles.footer}>{footer}</View>
-          </View>
+          <ScrollView
+            style={styles.footerBar}
+            contentContainerStyle={styles.footer}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            {footer}
+          </ScrollView>
         ) : null}
       </SafeAreaView>
     </KeyboardAvoidingView>
@@ -72,6 +77,7 @@ const useStyles = makeStyles((colors) => ({
   fill: { ...column, flex: 1, gap: space.md, padding: space.lg },
   list: { ...column, flex: 1 },
   bleed: { flex: 1 },
-  footerBar: { borderTopWidth: 1, borderColor: colors.hairline },
+  // With large text, a footer that holds a message can be taller than the screen.
+  footerBar: { flexGrow: 0, borderTopWidth: 1, borderColor: colors.hairline },
   footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
 }));

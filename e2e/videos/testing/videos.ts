@@ -42,11 +42,12 @@ export function fileSizes(page, folder) {
 }
 
 /** Starts a recording, and waits until a few seconds of it are on disk. */
-export async function recordToDisk(page) {
-  await button(page, 'Start recording').click();
+export async function recordToDisk(page, activate = (shutter) => shutter.click()) {
+  await activate(button(page, 'Start recording'));
+  const bytesOnDisk = async () => (await fileSizes(page, 'videos')).reduce((a, b) => a + b, 0);
   const sizes = new Set();
   await expect
-    .poll(async () => sizes.add((await fileSizes(page, 'videos'))[0] ?? 0).size, {
+    .poll(async () => sizes.add(await bytesOnDisk()).size, {
       timeout: 30_000,
       intervals: [200],
     })

@@ -16,7 +16,7 @@ import { Text } from '../Text.tsx';
 import { makeStyles } from '../theme/makeStyles.ts';
 import { radius, space } from '../theme/tokens.ts';
 import { ToastHost } from '../toast/ToastHost.tsx';
-import { useFocusReturn } from './useFocusReturn.ts';
+import { useSheetFocus } from './useSheetFocus.ts';
 
 const MAX_WIDTH = 520;
 
@@ -38,7 +38,7 @@ export function Sheet({ title, onClose, persistent, onGone, children }: Props): 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width > MAX_WIDTH;
-  useFocusReturn();
+  useSheetFocus();
 
   return (
     <Modal

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 /** Kept from one sheet to the next, since a menu's item is gone once the sheet that it opens is. */
@@ -11,11 +11,16 @@ function findOpener(): HTMLElement | undefined {
   return lastOpener;
 }
 
-/**
- * Gives the focus back to the control that opened a sheet. react-native-web tries to, but looks
- * for that control only after a field in the sheet has taken the focus.
- */
-export function useFocusReturn(): void {
+/** Mends two ways in which react-native-web's modal mishandles a field with `autoFocus`. */
+export function useSheetFocus(): void {
+  // A menu that closes as this sheet opens takes the focus away from the field.
+  const field = useRef<HTMLElement>(null);
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') field.current = document.querySelector('[aria-modal] input:focus');
+  }, []);
+  useEffect(() => field.current?.focus(), []);
+
+  // On closing, the modal takes the field for the control that opened it.
   const [opener] = useState(findOpener);
   useEffect(
     () => () => {

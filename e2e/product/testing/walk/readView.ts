@@ -1,0 +1,37 @@
+import { screenOf } from '../screens.ts';
+
+function findControls() {
+  const root = document.querySelector('[aria-modal]') ?? document;
+  const all = 'button, a, input, textarea, [role=button], [role=checkbox], [role=radio]';
+  return [...root.querySelectorAll(all)].filter(
+    (each) =>
+      each.checkVisibility() &&
+      !each.closest('[aria-hidden=true], [aria-disabled=true], [readonly]'),
+  );
+}
+
+function describe(elements) {
+  const controls = elements.map((each, index) => ({
+    index,
+    label: each.ariaLabel ?? each.innerText.trim(),
+    isField: each.matches('input, textarea'),
+    type: each.type,
+    inputMode: each.inputMode,
+    value: each.value,
+  }));
+  return {
+    controls,
+    link: location.pathname,
+    sheet: document.querySelector('[aria-modal]')?.innerText ?? '',
+    toast: document.querySelector('[aria-label=Dismiss]')?.parentElement.innerText ?? '',
+    typed: controls.map(({ value }) => value).join('\n'),
+  };
+}
+
+/** What a user could act on now, and what the app is saying around it. */
+export async function readView(page) {
+  const elements = await page.evaluateHandle(findControls);
+  const view = await elements.evaluate(describe);
+  const elementOf = ({ index }) => elements.evaluateHandle((all, at) => all[at], index);
+  return { ...view, screen: screenOf(page), elementOf };
+}
