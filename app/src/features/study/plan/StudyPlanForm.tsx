@@ -4,7 +4,7 @@ import { DEFAULT_MINUTES, type StudyPlan } from '@checkride/core/goal';
 import { goalFormSchema } from '@checkride/core/goalForm';
 import { MINUTE } from '@checkride/core/time';
 import { revalidateLogic, useForm, useStore as useFormState } from '@tanstack/react-form';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useNow } from '#ports/useNow.ts';
 import { usePorts } from '#ports/usePorts.ts';
