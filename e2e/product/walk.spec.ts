@@ -24,11 +24,15 @@ test(`a random walk of ${ACTIONS} actions breaks nothing and loses nothing`, asy
   world,
 }) => {
   test.setTimeout(240_000 + 2000 * ACTIONS);
+  const { moderator } = await seedForum(world);
+  const walk = new Walk({ page, world, member: moderator, seed: SEED });
+
   const faults = [];
-  context.on('weberror', (event) => faults.push(event.error().stack));
+  const noteFault = (fault) => faults.push(`After ${walk.log.at(-1)}: ${fault}`);
+  context.on('weberror', (event) => noteFault(event.error().stack));
   context.on('console', (line) => {
     if (line.type() === 'error' && !NO_NETWORK.test(line.text())) {
-      faults.push(`${line.text()} (${line.location().url})`);
+      noteFault(`${line.text()} (${line.location().url})`);
     }
   });
   page.on('dialog', (dialog) => dialog.accept());
@@ -37,8 +41,6 @@ test(`a random walk of ${ACTIONS} actions breaks nothing and loses nothing`, asy
     page.keyboard.press('Escape'),
   );
 
-  const { moderator } = await seedForum(world);
-  const walk = new Walk({ page, world, member: moderator, seed: SEED });
   await restoreBackup(page);
   await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
 
@@ -46,13 +48,13 @@ test(`a random walk of ${ACTIONS} actions breaks nothing and loses nothing`, asy
     while (walk.log.length < ERRANDS.length) await walk.runErrand();
     while (walk.log.length < ACTIONS) {
       const nextCheck = Math.min(ACTIONS, walk.log.length + ACTIONS_PER_CHECK);
-      while (walk.log.length < nextCheck && faults.length === 0) await walk.step();
+      while (walk.log.length < nextCheck) await walk.step();
       expect(faults).toEqual([]);
       expect(await findLost(walk), 'saved items that are gone').toEqual([]);
     }
     expect(faults).toEqual([]);
   } catch (error) {
-    console.log(walk.log.slice(-30).join('\n'));
+    console.log(walk.log.slice(-20).concat(faults).join('\n'));
     throw error;
   } finally {
     await writeFile(test.info().outputPath('actions.txt'), walk.log.join('\n'));

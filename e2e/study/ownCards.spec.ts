@@ -40,3 +40,12 @@ test('leaving a half-written card asks first, and a double tap saves it once', a
   await page.goto('/study/my-cards');
   await expect(page.getByRole('button', { name: /^Avionics .* 1 card$/ })).toBeVisible();
 });
+
+test('deleting a card leaves the list that it was opened from working', async ({ page }) => {
+  await page.goto('/study');
+  await writeCategory(page, 'Squawks', { 'Emergency?': '7700', 'Lost radio?': '7600' });
+  for (const name of [/^My Cards/, /^Squawks/, /^Emergency\?/, 'Delete'])
+    await page.getByRole('button', { name }).click();
+
+  await expect(page.getByRole('button', { name: /7\d00$/ })).toHaveText([/^Lost radio/]);
+});

@@ -1,5 +1,6 @@
 import { createStaticNavigation, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { FocusRing } from '#ui/FocusRing.tsx';
@@ -11,7 +12,7 @@ import { nearestState } from './nearestState.ts';
 import { Tabs } from './Tabs.tsx';
 
 // Phones do this by default. Without it, a browser's Tab key wanders through the covered tabs.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Container = createStaticNavigation(Tabs);
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { Activity, type ReactNode, type Ref } from 'react';
+import { Activity, useDeferredValue, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from './theme/tokens.ts';
@@ -13,6 +13,12 @@ export function List<Item>(
 ): ReactNode {
   // In a browser a covered screen's rows measure zero, and FlashList would draw all of them.
   const covered = !useIsFocused() && Platform.OS === 'web';
+
+  // A hidden FlashList throws if its data shrinks, so changes wait until it has been shown again.
+  const wasCovered = useDeferredValue(covered);
+  const [shown, setShown] = useState(props);
+  if (!covered && !wasCovered && shown !== props) setShown(props);
+
   return (
     <Activity mode={covered ? 'hidden' : 'visible'}>
       <FlashList
@@ -20,7 +26,7 @@ export function List<Item>(
         ItemSeparatorComponent={Gap}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        {...props}
+        {...shown}
       />
     </Activity>
   );

@@ -1,3 +1,5 @@
+import { MINUTE } from '@checkride/core/time';
+
 import type { Files } from '#ports/Files.ts';
 
 import { safeFileName } from '../safeFileName.ts';
@@ -28,7 +30,8 @@ export const files: Files = {
 
   async open(path) {
     const uri = URL.createObjectURL(await read(path));
-    return { uri, release: () => URL.revokeObjectURL(uri) };
+    // A picture or a player that was just removed may still be loading it.
+    return { uri, release: () => void setTimeout(() => URL.revokeObjectURL(uri), MINUTE) };
   },
 
   async share(path, title) {

@@ -42,13 +42,14 @@ export class Walk {
 
   async step() {
     const moves = [
-      [82, () => this.#useControl()],
+      [81, () => this.#useControl()],
       [4, () => this.#goBack()],
       [3, () => this.#switchTab()],
       [5, () => this.#openLink()],
       [2, () => this.#reload()],
       [3, () => this.#setOffline(!this.#offline)],
       [1, () => this.runErrand()],
+      [1, () => this.#returnToForum()],
     ];
     const weighted = moves.flatMap(([weight, move]) => Array(weight).fill(move));
     await pick(weighted, this.random)();
@@ -147,6 +148,11 @@ export class Walk {
     const link = this.#links.next().value;
     this.#note(`open ${link}`);
     await this.page.goto(link);
+  }
+
+  async #returnToForum() {
+    this.#note('open the forum, signed in');
+    await this.signIn('/forum');
   }
 
   async #reload() {
