@@ -1,9 +1,25 @@
 import expo from 'eslint-config-expo/flat.js';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescript } from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 const missingOnHermes = 'Hermes, the JavaScript engine on phones, lacks this.';
+
+const ban = (names, message) => names.map((name) => ({ name, message }));
+const notInHermes = ban(['crypto', 'Temporal', 'WebAssembly'], missingOnHermes);
+const onlyInBrowsers = ban(
+  [
+    'document',
+    'getComputedStyle',
+    'history',
+    'localStorage',
+    'location',
+    'matchMedia',
+    'navigator',
+    'window',
+    'Worker',
+  ],
+  'Phones lack this. Put it in device/web, behind a port.',
+);
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'test-results/']),
@@ -53,13 +69,7 @@ export default defineConfig(
     files: ['{core,app}/src/**'],
     ignores: [...tests, 'app/src/device/web/**'],
     rules: {
-      'no-restricted-globals': [
-        'error',
-        ...['crypto', 'Temporal', 'WebAssembly'].map((name) => ({
-          name,
-          message: missingOnHermes,
-        })),
-      ],
+      'no-restricted-globals': ['error', ...notInHermes, ...onlyInBrowsers],
       'no-restricted-properties': [
         'error',
         ...[
@@ -67,7 +77,20 @@ export default defineConfig(
           { object: 'Array', property: 'fromAsync' },
           { object: 'Uint8Array', property: 'fromBase64' },
           { object: 'RegExp', property: 'escape' },
+          { property: 'formatToParts' },
+          ...[
+            'DisplayNames',
+            'ListFormat',
+            'Locale',
+            'PluralRules',
+            'RelativeTimeFormat',
+            'Segmenter',
+          ].map((property) => ({ object: 'Intl', property })),
         ].map((banned) => ({ ...banned, message: missingOnHermes })),
+        {
+          property: 'toLocaleString',
+          message: 'A phone builds a slow formatter for each call. Use core/numbers or core/time.',
+        },
         {
           property: 'incrementalUpsert',
           message:
@@ -75,5 +98,10 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    // These ask a browser about its keyboard, focus and text size, once they know that it is one.
+    files: ['app/src/**/{KeyHints,useFocusReturn,useFontScale,useKeys}.{ts,tsx}'],
+    rules: { 'no-restricted-globals': ['error', ...notInHermes] },
   },
 );

@@ -9,6 +9,9 @@ import type { Documents } from '#ports/Documents.ts';
 import { safeFileName } from '../safeFileName.ts';
 import { toSqlDatabase } from '../toSqlDatabase.ts';
 
+/** The pages' own 0.4 inch, in points: iOS takes no margin from their CSS. */
+const MARGINS = { top: 29, right: 29, bottom: 29, left: 29 };
+
 function readPart(file: File, start: number, length: number): Promise<Uint8Array> {
   const handle = file.open();
   handle.offset = start;
@@ -37,7 +40,7 @@ export const documents: Documents = {
 
   async print(html) {
     try {
-      await printAsync({ html });
+      await printAsync({ html, margins: MARGINS });
     } catch (error) {
       // iOS reports a cancelled print dialog as an error.
       if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;

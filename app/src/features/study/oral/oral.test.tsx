@@ -42,7 +42,10 @@ test('a question is read aloud, ticked against its key points, and followed up',
   const { questions, ports } = await beginWith([({ keyPoints }) => keyPoints?.length > 1]);
   const [{ prompt, keyPoints }] = questions;
   await waitFor(() =>
-    expect(voice.speak).toHaveBeenLastCalledWith(spoken(prompt), { language: 'en-US' }),
+    expect(voice.speak).toHaveBeenLastCalledWith(spoken(prompt), {
+      language: 'en-US',
+      useApplicationAudioSession: false,
+    }),
   );
 
   await press(/Show the answer$/);
