@@ -101,7 +101,7 @@ export default defineConfig(
   },
   {
     // These ask a browser about its keyboard, focus and text size, once they know that it is one.
-    files: ['app/src/**/{KeyHints,useFocusReturn,useFontScale,useKeys}.{ts,tsx}'],
+    files: ['app/src/**/{KeyHints,useFontScale,useKeys,useSheetFocus}.{ts,tsx}'],
     rules: { 'no-restricted-globals': ['error', ...notInHermes] },
   },
 );

@@ -5,10 +5,10 @@ import { aircraftDecks } from '../app/src/catalog/aircraftDecks.ts';
 import { loadBuiltInDecks, loadOralDecks } from '../app/src/catalog/builtInDecks.ts';
 import { oralDecks } from '../app/src/catalog/oralDecks.ts';
 import { standards } from '../app/src/catalog/standards.ts';
+import { standardsSchema } from '../core/src/content/standardsSchema.ts';
 import { CHOICES_PER_QUESTION } from '../core/src/quiz/quizRules.ts';
 import { writeQuestions } from '../core/src/quiz/writeQuestions.ts';
 import { seededRandom } from '../core/src/random/index.ts';
-import { standardsSchema } from '../core/src/standards/standardsSchema.ts';
 
 const CERTIFICATES = ['sport', 'private'] as const;
 const CARDS_PER_GROUND_TASK = 10;

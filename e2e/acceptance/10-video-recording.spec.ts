@@ -1,5 +1,6 @@
+import { button } from '../testing/locators.ts';
 import { expect, test } from '../testing/test.ts';
-import { button, fileSizes, play, recordFor, saveAs, tile } from '../videos/testing/videos.ts';
+import { fileSizes, play, recordFor, saveAs, tile } from '../videos/testing/videos.ts';
 
 test.use({ permissions: ['camera', 'microphone'] });
 

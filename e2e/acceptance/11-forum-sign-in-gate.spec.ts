@@ -1,4 +1,5 @@
-import { button, expect, field, signUp, test } from '../forum/testing/members.ts';
+import { expect, signUp, test } from '../forum/testing/members.ts';
+import { button, field } from '../testing/locators.ts';
 
 test('a thread posted in Jobs shows on a second signed-in device', async ({
   page,

@@ -1,5 +1,6 @@
 import { ok } from '../../dev/testing/memoryWorld.ts';
-import { button, enterCode, expect, field, openAs, test } from './testing/members.ts';
+import { button, field } from '../testing/locators.ts';
+import { enterCode, expect, openAs, test } from './testing/members.ts';
 
 test.use({ serviceWorkers: 'block' });
 

@@ -1,8 +1,8 @@
+import { button } from '../testing/locators.ts';
 import { expect, test } from '../testing/test.ts';
 
 test.use({ timezoneId: 'America/Denver' });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const todayCard = (page) => page.getByTestId('today-card');
 
 async function openOn(page, day, link = '/study') {

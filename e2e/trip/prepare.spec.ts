@@ -1,7 +1,8 @@
 import { tripPage } from '../../core/src/trip/index.ts';
 import { leg, tripWith } from '../../core/src/trip/testing/sampleTrip.ts';
+import { button, field } from '../testing/locators.ts';
 import { expect, test } from '../testing/test.ts';
-import { button, expectAccessible, field, fill, printed } from './testing/forms.ts';
+import { expectAccessible, fill, printed } from './testing/forms.ts';
 
 test.use({ serviceWorkers: 'block' });
 

@@ -1,8 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { statSync } from 'node:fs';
 
+import { button } from '../testing/locators.ts';
 import { expect, goOffline, test } from '../testing/test.ts';
-import { button, fileSizes, play, recordToDisk, saveAs } from './testing/videos.ts';
+import { fileSizes, play, recordToDisk, saveAs } from './testing/videos.ts';
 
 test.use({ permissions: ['camera', 'microphone'] });
 

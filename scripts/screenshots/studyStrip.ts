@@ -2,9 +2,8 @@ import { loadBuiltInDecks } from '@checkride/app/catalog/builtInDecks.ts';
 import { markCard } from '@checkride/app/store/progress/markCard.ts';
 import { studyGoalSetting } from '@checkride/app/store/reviews/studyGoalSetting.ts';
 import { writeSetting } from '@checkride/app/store/settings/setting.ts';
-import { dayOf } from '@checkride/core/calendar';
 import { pick, seededRandom } from '@checkride/core/random';
-import { DAY } from '@checkride/core/time';
+import { DAY, dayOf } from '@checkride/core/time';
 
 import type { Strip } from './Strip.ts';
 

@@ -12,7 +12,7 @@ async function serve(handler) {
   const server = createServer(handler).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
-  return { server, backend: createServerBackend(`http://127.0.0.1:${server.address().port}/`) };
+  return { server, backend: createServerBackend(`http://127.0.0.1:${server.address().port}`) };
 }
 
 test('a server that does not answer is given up on after 10 s', async () => {

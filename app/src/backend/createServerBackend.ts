@@ -3,10 +3,10 @@ import type { ForumBackend } from './ForumBackend.ts';
 import { listenToServer } from './listenToServer.ts';
 
 export function createServerBackend(serverUrl: string): ForumBackend {
-  const base = serverUrl.replace(/\/+$/, '');
-  const openSocket = (path: string): WebSocket => new WebSocket(base.replace(/^http/, 'ws') + path);
+  const openSocket = (path: string): WebSocket =>
+    new WebSocket(serverUrl.replace(/^http/, 'ws') + path);
   return {
-    call: (name, input, token) => callServer(base, name, input, token),
+    call: (name, input, token) => callServer(serverUrl, name, input, token),
     listen: (token, listener) => listenToServer(openSocket, token, listener),
   };
 }

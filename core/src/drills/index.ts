@@ -26,6 +26,7 @@ export {
   type Size,
   viewOf,
 } from './geometry.ts';
+export { type Checklist, type ChecklistMark, layOutChecklist } from './layOutChecklist.ts';
 export type {
   CloseUp,
   Cockpit,

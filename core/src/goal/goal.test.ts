@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { addDays, dayOf, timeOfDay } from '../calendar/index.ts';
+import { addDays, dayOf, timeOfDay } from '../time/index.ts';
 import { minutesNeeded, reminderTimes, secondsBeforeExam, timeLeft } from './index.ts';
 
 /** 18:00 on March 12 in Los Angeles, where clocks go forward on the 14th. */

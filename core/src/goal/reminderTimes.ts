@@ -1,4 +1,4 @@
-import { addDays, dayOf, instantOf } from '../calendar/index.ts';
+import { addDays, dayOf, instantOf } from '../time/index.ts';
 import type { TimeLeft } from './timeLeft.ts';
 
 /** Reminders are renewed whenever the app is opened, so they end a month after it last was. */

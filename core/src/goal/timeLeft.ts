@@ -1,4 +1,4 @@
-import { dayOf, daysBetween } from '../calendar/index.ts';
+import { dayOf, daysBetween } from '../time/index.ts';
 import { DEFAULT_MINUTES, type StudyGoal } from './StudyGoal.ts';
 
 /** Study time is counted in answers, so that putting the phone down costs nothing. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { daysBetween } from '../calendar/index.ts';
 import { MAX_MINUTES, type StudyPlan } from '../goal/index.ts';
 import { readNumber } from '../numbers/index.ts';
+import { daysBetween } from '../time/index.ts';
 
 const MIN_MINUTES = 5;
 const MAX_YEARS_AHEAD = 5;

@@ -1,7 +1,6 @@
 import type { Airport } from '../airports/index.ts';
-import type { BuiltInCard, Certificate } from '../content/index.ts';
+import { type BuiltInCard, type Certificate, type Standard } from '../content/index.ts';
 import type { Procedure } from '../drills/index.ts';
-import type { Standard } from '../standards/index.ts';
 import type { TripAircraft } from '../trip/aircraftSchemas.ts';
 import type { Line, Table } from '../worksheet/index.ts';
 import type { Equipment } from './equipmentSchema.ts';

@@ -1,6 +1,10 @@
-import { appliesTo, type BuiltInCard, type Certificate } from '../content/index.ts';
+import {
+  appliesTo,
+  type BuiltInCard,
+  type Certificate,
+  type StandardTask,
+} from '../content/index.ts';
 import { shuffle, type Random } from '../random/index.ts';
-import type { StandardTask } from '../standards/index.ts';
 import type { Oral, OralLength, OralMaterial, Question } from './Oral.ts';
 import { computedQuestions } from './questions/computedQuestions.ts';
 import { recallQuestion } from './questions/recallQuestion.ts';

@@ -1,4 +1,4 @@
-import type { Standard } from '../standards/index.ts';
+import type { Standard } from '../content/index.ts';
 import { rightAnswer } from './answers.ts';
 import type { Answer, Oral, Question } from './Oral.ts';
 

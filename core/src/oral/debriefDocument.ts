@@ -1,5 +1,5 @@
+import type { Standard } from '../content/index.ts';
 import { html, printablePage } from '../print/index.ts';
-import type { Standard } from '../standards/index.ts';
 import { formatDate } from '../time/index.ts';
 import { debrief } from './debrief.ts';
 import type { Oral } from './Oral.ts';

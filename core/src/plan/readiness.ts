@@ -1,5 +1,4 @@
-import type { Certificate } from '../content/index.ts';
-import type { Standard } from '../standards/index.ts';
+import { type Certificate, type Standard } from '../content/index.ts';
 import { daysSince, fsrs, type Memory } from './memory.ts';
 import type { Syllabus } from './syllabus.ts';
 

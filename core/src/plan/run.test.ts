@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { addDays, dayOf } from '../calendar/index.ts';
 import { minutesNeeded, timeLeft } from '../goal/index.ts';
 import { seededRandom } from '../random/index.ts';
-import { DAY } from '../time/index.ts';
+import { addDays, DAY, dayOf } from '../time/index.ts';
 import { remember } from './memory.ts';
 import { answerItem, planRun, skipItem } from './run.ts';
 import { totalSeconds } from './Student.ts';

@@ -1,5 +1,6 @@
 import { phone } from '../../../dev/chromium.ts';
 import { newEmail, worldOn } from '../../../dev/testing/serverWorld.ts';
+import { button, field } from '../../testing/locators.ts';
 import { test as base, expect } from '../../testing/test.ts';
 
 export const test = base.extend({
@@ -20,9 +21,6 @@ export function membersOn(server) {
     server.db.updateTable('user').set({ lastPostedAt: null }).where('id', '=', id).execute();
   return worldOn(server, { endWait });
 }
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 export async function enterCode(page, server, email, submit = 'Sign in') {
   await field(page, 'Code').waitFor();

@@ -1,10 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { field } from '../../testing/locators.ts';
 import { expect } from '../../testing/test.ts';
-
-export const button = (page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-export const field = (page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 export async function fill(page, values: Record<string, string>) {
   for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);

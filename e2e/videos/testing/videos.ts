@@ -1,6 +1,6 @@
+import { button } from '../../testing/locators.ts';
 import { expect } from '../../testing/test.ts';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const tile = (page, title) => page.getByRole('button', { name: `Play ${title},` });
 
 export async function recordFor(page, seconds) {

@@ -1,5 +1,4 @@
 import type { BuiltInCard } from '@checkride/core/content';
-import { dayOf } from '@checkride/core/calendar';
 import {
   answerQuestion,
   createOral,
@@ -9,6 +8,7 @@ import {
   type OralMaterial,
 } from '@checkride/core/oral';
 import type { Random } from '@checkride/core/random';
+import { dayOf } from '@checkride/core/time';
 import { combineLatest, firstValueFrom, type Observable } from 'rxjs';
 
 import { recordAttempt } from '../attempts/recordAttempt.ts';

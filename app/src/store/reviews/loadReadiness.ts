@@ -1,6 +1,6 @@
+import type { Standard } from '@checkride/core/content';
 import { timeLeft, type StudyGoal } from '@checkride/core/goal';
 import { assessReadiness, type Readiness } from '@checkride/core/plan';
-import type { Standard } from '@checkride/core/standards';
 import type { Card } from '@checkride/core/study';
 
 import { standards } from '#catalog/standards.ts';

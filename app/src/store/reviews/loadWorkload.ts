@@ -1,7 +1,7 @@
-import { dayOf } from '@checkride/core/calendar';
 import type { Certificate } from '@checkride/core/content';
 import { MAX_MINUTES, SECONDS_PER_ANSWER, type Workload } from '@checkride/core/goal';
 import { itemsOf, totalSeconds } from '@checkride/core/plan';
+import { dayOf } from '@checkride/core/time';
 import { firstValueFrom } from 'rxjs';
 
 import { countRecords } from '../readRecords.ts';

@@ -1,5 +1,5 @@
-import { dayOf } from '@checkride/core/calendar';
 import { describeCountdown, reminderTimes, timeLeft } from '@checkride/core/goal';
+import { dayOf } from '@checkride/core/time';
 import { firstValueFrom } from 'rxjs';
 
 import type { ReminderScheduler } from '#ports/Reminders.ts';

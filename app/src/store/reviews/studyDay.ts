@@ -1,5 +1,5 @@
-import { addDays, instantOf } from '@checkride/core/calendar';
 import { DEFAULT_MINUTES, SECONDS_PER_ANSWER, type StudyGoal } from '@checkride/core/goal';
+import { addDays, instantOf } from '@checkride/core/time';
 import { map, switchMap, type Observable } from 'rxjs';
 
 import { watchSetting } from '../settings/setting.ts';

@@ -1,8 +1,8 @@
-import { dayOf } from '@checkride/core/calendar';
 import type { Procedure } from '@checkride/core/drills';
 import { EXTRA_MINUTES, timeLeft } from '@checkride/core/goal';
 import { itemsOf, planRun, skipItem, type Run } from '@checkride/core/plan';
 import type { Card } from '@checkride/core/study';
+import { dayOf } from '@checkride/core/time';
 import { firstValueFrom } from 'rxjs';
 
 import { findProcedure } from '#catalog/procedures.ts';

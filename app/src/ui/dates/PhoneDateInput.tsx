@@ -1,4 +1,4 @@
-import { dayOf, instantOf, timeOfDay } from '@checkride/core/calendar';
+import { dayOf, instantOf, timeOfDay } from '@checkride/core/time';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';

@@ -1,5 +1,4 @@
-import type { Checklist, ChecklistMark } from '@checkride/core/checklist';
-import type { Rect } from '@checkride/core/drills';
+import { type Checklist, type ChecklistMark, type Rect } from '@checkride/core/drills';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path, Rect as Box, Text } from 'react-native-svg';

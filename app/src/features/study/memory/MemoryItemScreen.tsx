@@ -1,4 +1,4 @@
-import { layOutChecklist } from '@checkride/core/checklist';
+import { layOutChecklist } from '@checkride/core/drills';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Picture from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';

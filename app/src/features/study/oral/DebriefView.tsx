@@ -1,6 +1,5 @@
-import { dayOf } from '@checkride/core/calendar';
 import { debrief, debriefDocument, type ComputedQuestion } from '@checkride/core/oral';
-import { formatDate } from '@checkride/core/time';
+import { dayOf, formatDate } from '@checkride/core/time';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';

@@ -1,4 +1,3 @@
-import { dayOf } from '@checkride/core/calendar';
 import type { StudyGoal } from '@checkride/core/goal';
 import {
   MEDICALS,
@@ -6,7 +5,7 @@ import {
   type ChecklistEntries,
   type Medical,
 } from '@checkride/core/oral';
-import { HOUR } from '@checkride/core/time';
+import { dayOf, HOUR } from '@checkride/core/time';
 import type { ReactNode } from 'react';
 
 import { examDayChecklist } from '#catalog/examDayChecklist.ts';

@@ -1,8 +1,7 @@
-import { dayOf } from '@checkride/core/calendar';
 import type { Certificate } from '@checkride/core/content';
 import { DEFAULT_MINUTES, type StudyPlan } from '@checkride/core/goal';
 import { goalFormSchema } from '@checkride/core/goalForm';
-import { MINUTE } from '@checkride/core/time';
+import { dayOf, MINUTE } from '@checkride/core/time';
 import { revalidateLogic, useForm, useStore as useFormState } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 

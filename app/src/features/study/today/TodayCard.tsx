@@ -1,6 +1,5 @@
-import { dayOf } from '@checkride/core/calendar';
 import { describeCountdown, EXTRA_MINUTES, timeLeft, type TimeLeft } from '@checkride/core/goal';
-import { MINUTE } from '@checkride/core/time';
+import { dayOf, MINUTE } from '@checkride/core/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';

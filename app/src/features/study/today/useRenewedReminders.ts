@@ -1,5 +1,5 @@
-import { dayOf, instantOf } from '@checkride/core/calendar';
 import type { StudyGoal } from '@checkride/core/goal';
+import { dayOf, instantOf } from '@checkride/core/time';
 import { useEffect } from 'react';
 
 import { usePorts } from '#ports/usePorts.ts';

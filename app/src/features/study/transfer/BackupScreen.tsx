@@ -1,4 +1,4 @@
-import { dayOf } from '@checkride/core/calendar';
+import { dayOf } from '@checkride/core/time';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Download from 'lucide-react-native/icons/download';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';

@@ -28,6 +28,7 @@ export function RunwayDiagram({ ends, favored, metar }: Props): ReactNode {
   const lettering = { fontFamily: fonts.mono, fontSize: 14, textAnchor: 'middle' } as const;
   return (
     <View
+      accessible
       role="img"
       aria-label={`Runway diagram. Wind ${(metar && describeWind(metar)) ?? 'unknown'}.`}
       style={styles.frame}

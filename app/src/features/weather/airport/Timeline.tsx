@@ -60,6 +60,7 @@ export function Timeline({ valid, entries, now }: Props): ReactNode {
     <Stack gap="xs">
       <Stack
         gap="xs"
+        accessible
         role="img"
         aria-label="Timeline of flight categories. Each period is listed below."
       >

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { DAY } from '../time/index.ts';
+import { DAY } from './durations.ts';
 
 // Days are `YYYY-MM-DD` and times of day `HH:mm`. Both mean the same wherever the pilot travels.
 

@@ -1,4 +1,6 @@
-import { branchOpenedBy, type Procedure, type Rect, type Step } from '../drills/index.ts';
+import type { Rect } from './panelSchema.ts';
+import type { Procedure, Step } from './procedureSchema.ts';
+import { branchOpenedBy } from './routes.ts';
 import { widthOf, wrapText } from './wrapText.ts';
 
 interface Type {

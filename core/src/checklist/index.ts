@@ -1,1 +1,0 @@
-export { type Checklist, type ChecklistMark, layOutChecklist } from './layOutChecklist.ts';

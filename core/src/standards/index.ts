@@ -1,1 +1,0 @@
-export type { Standard, StandardTask } from './standardsSchema.ts';
