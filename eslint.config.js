@@ -1,4 +1,5 @@
 import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescript } from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
@@ -101,7 +102,7 @@ export default defineConfig(
   },
   {
     // These ask a browser about its keyboard, focus and text size, once they know that it is one.
-    files: ['app/src/**/{KeyHints,useFontScale,useKeys,useSheetFocus}.{ts,tsx}'],
+    files: ['app/src/**/{KeyHints,useFontScale,useKeys,useScreenFocus,useSheetFocus}.{ts,tsx}'],
     rules: { 'no-restricted-globals': ['error', ...notInHermes] },
   },
 );

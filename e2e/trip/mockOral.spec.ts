@@ -2,9 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import cockpit from '../../content/aircraft/cessna-162/panel/controls.json' with { type: 'json' };
 import procedures from '../../content/aircraft/cessna-162/procedures.json' with { type: 'json' };
+import { expectAccessible } from '../testing/expectAccessible.ts';
 import { button, field } from '../testing/locators.ts';
 import { expect, goOffline, test } from '../testing/test.ts';
-import { expectAccessible, printed } from './testing/forms.ts';
+import { printed } from './testing/forms.ts';
 
 async function flyEmergency(page) {
   const prompt = await page.getByRole('heading', { level: 2 }).innerText();

@@ -1,8 +1,9 @@
 import { tripPage } from '../../core/src/trip/index.ts';
 import { leg, tripWith } from '../../core/src/trip/testing/sampleTrip.ts';
+import { expectAccessible } from '../testing/expectAccessible.ts';
 import { button, field } from '../testing/locators.ts';
 import { expect, test } from '../testing/test.ts';
-import { expectAccessible, fill, printed } from './testing/forms.ts';
+import { fill, printed } from './testing/forms.ts';
 
 test.use({ serviceWorkers: 'block' });
 

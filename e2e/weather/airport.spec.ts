@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from '../testing/expectAccessible.ts';
 import { expect, test } from '../testing/test.ts';
 
 // The service worker would fetch every file, and hide requests from `page.route`.
@@ -45,8 +45,7 @@ test('a report can be read group by group from the keyboard, and passes axe', as
   await page.goto('/weather/KAPA');
   const wind = page.getByRole('button', { name: '15008KT' }).first();
   await expect(wind).toBeVisible();
-  const audit = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(audit.violations).toEqual([]);
+  await expectAccessible(page);
 
   await wind.press('Enter');
   await expect(page.getByText('Wind from 150° true at 8 kt')).toBeVisible();

@@ -16,7 +16,7 @@ export const test = base.extend({
 export { expect };
 
 /** The browser tests' server keeps real time, so the wait between posts is cleared instead. */
-export function membersOn(server) {
+function membersOn(server) {
   const endWait = ({ id }) =>
     server.db.updateTable('user').set({ lastPostedAt: null }).where('id', '=', id).execute();
   return worldOn(server, { endWait });

@@ -1,6 +1,7 @@
 import { test as base, expect } from '../../forum/testing/members.ts';
 
-export { button, field, openAs } from '../../forum/testing/members.ts';
+export { openAs } from '../../forum/testing/members.ts';
+export { button, field } from '../../testing/locators.ts';
 export { expect };
 
 const PALO_ALTO = { latitude: 37.4611, longitude: -122.115 };
