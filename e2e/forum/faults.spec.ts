@@ -49,7 +49,7 @@ test('an unconfirmed reply survives a restart, and Retry does not post it twice'
 
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
-  await expect(page.getByRole('heading', { name: "Can't reach the forum" })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Can’t reach the forum' })).toBeVisible();
   await expect(field(page, 'Reply')).toHaveValue('Only once');
   await page.unrouteAll();
   await button(page, 'Retry').last().click();

@@ -3,6 +3,7 @@ import { destinationSetting } from '@checkride/app/store/tracks/destinationSetti
 import { beginRecording, recordFixes } from '@checkride/app/store/tracks/recording.ts';
 import { tripSetting } from '@checkride/app/store/trip/tripSetting.ts';
 import { MINUTE, SECOND } from '@checkride/core/time';
+import type { Page } from '@playwright/test';
 
 import { simulatedFix } from '../../dev/standins/simulatedFlight.ts';
 import type { Strip } from './Strip.ts';
@@ -32,16 +33,16 @@ export const flyStrip: Strip = {
   },
 
   scenes: [
-    async (page) => {
+    async (page: Page): Promise<void> => {
       await page.goto('/weather/KPAO');
       await page.getByText('Would you go?').waitFor();
     },
-    async (page) => {
+    async (page: Page): Promise<void> => {
       await page
         .getByRole('heading', { name: 'Runways' })
         .evaluate((heading) => heading.parentElement?.scrollIntoView({ block: 'center' }));
     },
-    async (page) => {
+    async (page: Page): Promise<void> => {
       const { lat, lon, courseDeg } = simulatedFix(0, AIRBORNE);
       await page.context().grantPermissions(['geolocation']);
       await page.emulateMedia({ colorScheme: 'dark' });
@@ -58,13 +59,13 @@ export const flyStrip: Strip = {
         altitude: 1030,
       });
     },
-    async (page) => {
+    async (page: Page): Promise<void> => {
       await page.emulateMedia({ colorScheme: 'light' });
       await page.goto('/tools/route');
       await page.getByRole('textbox').fill('KPAO KMRY KMOD');
       await page.getByRole('button', { name: 'Add', exact: true }).tap();
     },
-    async (page) => {
+    async (page: Page): Promise<void> => {
       await page.goto('/tools/trip/loading');
       await page.getByText('Within limits').waitFor();
     },

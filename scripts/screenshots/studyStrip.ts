@@ -4,6 +4,7 @@ import { studyGoalSetting } from '@checkride/app/store/reviews/studyGoalSetting.
 import { writeSetting } from '@checkride/app/store/settings/setting.ts';
 import { pick, seededRandom } from '@checkride/core/random';
 import { DAY, dayOf } from '@checkride/core/time';
+import type { Page } from '@playwright/test';
 
 import type { Strip } from './Strip.ts';
 
@@ -30,26 +31,26 @@ export const studyStrip: Strip = {
   },
 
   scenes: [
-    async (page) => {
+    async (page: Page): Promise<void> => {
       await page.goto('/study');
       await page.getByText('Checkride in 7 days').waitFor();
     },
-    async (page) => {
+    async (page: Page): Promise<void> => {
       await page.getByRole('button', { name: /^Limitations/ }).tap();
       await page.getByTestId('flashcard').tap();
     },
-    async (page) => {
+    async (page: Page): Promise<void> => {
       await page.emulateMedia({ colorScheme: 'dark' });
       await page.goto('/study/drills/fly/engine-fire-in-flight/memory');
       for (const name of ['List the panel', 'MIXTURE', 'IDLE CUTOFF (out)', 'Hide panel list'])
         await page.getByRole('button', { name, exact: true }).tap();
     },
-    async (page) => {
+    async (page: Page): Promise<void> => {
       await page.emulateMedia({ colorScheme: 'light' });
       await page.goto('/study/memory/electrical-or-cabin-fire');
       await page.getByRole('img', { name: /checklist/ }).waitFor();
     },
-    async (page) => {
+    async (page: Page): Promise<void> => {
       await page.goto('/study/readiness');
       await page.getByTestId('overall-recall').waitFor();
     },

@@ -88,7 +88,7 @@ function DeleteAccount(): ReactNode {
         />
         <ListRow
           title="Kept"
-          detail="Other members' replies to your threads, and your cards, progress, tracks and videos on this device."
+          detail="Other members’ replies to your threads, and your cards, progress, tracks and videos on this device."
         />
       </ListGroup>
     </Screen>

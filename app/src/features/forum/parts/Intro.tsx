@@ -16,7 +16,7 @@ export function Intro({ icon, title, message }: Props): ReactNode {
   return (
     <Stack gap="sm">
       {icon && <IconTile icon={icon} size={56} />}
-      <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
+      <Text role="heading" aria-level={2} variant="title">
         {title}
       </Text>
       <Text tone="muted">{message}</Text>

@@ -18,7 +18,7 @@ export function NotLoaded({ query }: Props): ReactNode {
   if (!error) return <Spinner />;
   if (isGone(error)) return <NothingHere />;
   return (
-    <EmptyState icon={CloudOff} title="Can't reach the forum" message={error.message}>
+    <EmptyState icon={CloudOff} title="Can’t reach the forum" message={error.message}>
       <Button label="Retry" onPress={() => void query.refetch()} />
     </EmptyState>
   );

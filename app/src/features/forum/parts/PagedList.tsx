@@ -33,7 +33,7 @@ export function PagedList<Item>({ pages, ...props }: Props<Item>): ReactNode {
         <Row style={styles.notice}>
           <Icon icon={WifiOff} tone="caution" size={18} />
           <Text role="status" variant="small" tone="caution" maxFontSizeMultiplier={1.3} grow>
-            {isError ? "Can't reach the forum" : 'Reconnecting…'}
+            {isError ? 'Can’t reach the forum' : 'Reconnecting…'}
           </Text>
           <Button
             label="Reload"

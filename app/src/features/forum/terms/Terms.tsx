@@ -17,7 +17,7 @@ const TERMS = [
   },
   {
     title: 'Report and block',
-    detail: `Both are in each message's menu. A message is hidden after ${LIMITS.reportsToHide} reports, and moderators may remove it and ban its author.`,
+    detail: `Both are in each message’s menu. A message is hidden after ${LIMITS.reportsToHide} reports, and moderators may remove it and ban its author.`,
   },
   {
     title: 'Your data',

@@ -7,7 +7,7 @@ import { toRecords } from '#store/toRecords.ts';
 import { press as pressOne } from '#testing/gestures.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 
-async function press(...names: string[]) {
+async function press(...names: (string | RegExp)[]) {
   for (const name of names) await pressOne(name);
 }
 
@@ -19,10 +19,11 @@ const trayNames = () =>
 
 test('a branch is announced, the tray never changes, and the result reaches the plan', async () => {
   let now = 1_800_000_000_000;
-  const { store } = await renderApp('/study/drills/fly/electrical-or-cabin-fire/memory', {
+  const { store } = await renderApp('/study/drills', {
     ports: { clock: { now: () => now } },
   });
-  await press('List the panel');
+  await press(/^Electrical or cabin fire/, 'List the panel');
+  expect(screen.queryByRole('tab')).toBeNull();
   const tray = trayNames();
 
   await press('MASTER', 'ALT only OFF');
@@ -65,8 +66,8 @@ test('Recite hides each step until asked, and a failed save can be repeated with
 });
 
 test('Find the control can be played without seeing the panel', async () => {
-  const { store } = await renderApp('/study/drills/find');
-  await press('Answer in words', 'Show me', 'Next');
+  const { store } = await renderApp('/study/drills');
+  await press(/^Find the control/, 'Answer in words', 'Show me', 'Next');
   for (let turn = 2; turn <= 10; turn++) {
     const target = regionsOf(panel).find(({ name }) => screen.queryByText(name));
     await press(target.place, 'Next');

@@ -17,7 +17,7 @@ export function AircraftHeading({ progress }: { progress?: Tally }): ReactNode {
   return (
     <Row>
       <Stack gap="none" grow>
-        <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" aria-level={2} variant="title">
           {aircraft.shortName}
         </Text>
         <Text variant="small" tone="muted">

@@ -49,7 +49,7 @@ export function ComputedStep({ answer, onNext, ...step }: Props): ReactNode {
       {heading}
       <Card>
         <Stack gap="xs">
-          <Text strong>{`The answer: ${rightAnswer(question.expected)}`}</Text>
+          <Text strong tone="action">{`The answer: ${rightAnswer(question.expected)}`}</Text>
           <Text variant="small" tone="muted">
             {answer.note}
           </Text>

@@ -8,7 +8,9 @@ import { Button } from '#ui/Button.tsx';
 import { IconButton } from '#ui/IconButton.tsx';
 import { Loaded } from '#ui/Loaded.tsx';
 import { Screen } from '#ui/Screen.tsx';
+import { Row } from '#ui/Stack.tsx';
 import { useAppNavigation } from '#ui/useAppNavigation.ts';
+import { useLandscape } from '#ui/useLandscape.ts';
 
 import { CategoryFilter } from './CategoryFilter.tsx';
 import { VideoGrid } from './VideoGrid.tsx';
@@ -22,29 +24,29 @@ export function LibraryScreen(): ReactNode {
   const filterable = categories.length > 1;
   const category = filterable ? categories.find(({ id }) => id === chosenId) : undefined;
 
+  // Held sideways, a phone has no height for a footer, so Record goes in the header.
+  const landscape = useLandscape();
+  const categoryName = category?.name;
+
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <IconButton
-          icon={Folders}
-          label="Categories"
-          onPress={() => navigation.navigate('VideoCategories')}
-        />
+        <Row gap="none">
+          {landscape && <RecordButton variant="plain" category={categoryName} />}
+          <IconButton
+            icon={Folders}
+            label="Categories"
+            onPress={() => navigation.navigate('VideoCategories')}
+          />
+        </Row>
       ),
     });
-  }, [navigation]);
+  }, [navigation, landscape, categoryName]);
 
   return (
     <Screen
       layout="list"
-      footer={
-        <Button
-          label="Record a video"
-          icon={Video}
-          size="answer"
-          onPress={() => navigation.navigate('VideoRecorder', { category: category?.name })}
-        />
-      }
+      footer={!landscape && <RecordButton variant="filled" category={categoryName} />}
     >
       {filterable && (
         <CategoryFilter
@@ -57,5 +59,22 @@ export function LibraryScreen(): ReactNode {
         {(loaded) => <VideoGrid key={category?.id} library={loaded} category={category} />}
       </Loaded>
     </Screen>
+  );
+}
+
+interface RecordButtonProps {
+  variant: 'plain' | 'filled';
+  category: string | undefined;
+}
+
+function RecordButton({ variant, category }: RecordButtonProps): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      label="Record a video"
+      icon={Video}
+      variant={variant}
+      onPress={() => navigation.navigate('VideoRecorder', { category })}
+    />
   );
 }

@@ -29,7 +29,7 @@ export function RunwayEndRow({ end, wind, variation }: Props): ReactNode {
     wind?.worstCase && 'Variable wind: worst case',
   ];
   return (
-    <Row gap="md" role="group" aria-label={`Runway ${ident}`} style={styles.row}>
+    <Row gap="md" role="group" aria-label={`Runway ${ident}`}>
       <View style={[styles.plate, wind?.favored && styles.favoredPlate]}>
         <Text mono center tone={wind?.favored ? 'card' : 'text'} maxFontSizeMultiplier={1.2}>
           {ident}
@@ -69,8 +69,8 @@ export function RunwayEndRow({ end, wind, variation }: Props): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { alignItems: 'flex-start' },
   plate: {
+    alignSelf: 'flex-start',
     minWidth: touch.minimum,
     paddingVertical: space.sm,
     borderRadius: radius.control,
