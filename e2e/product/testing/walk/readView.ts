@@ -35,3 +35,11 @@ export async function readView(page) {
   const elementOf = ({ index }) => elements.evaluateHandle((all, at) => all[at], index);
   return { ...view, screen: screenOf(page), elementOf };
 }
+
+/** Runs in the page. Scrolls to a control, and tells whether a finger would then land on it. */
+export async function reach(element) {
+  element.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  await new Promise(requestAnimationFrame);
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+}
