@@ -22,5 +22,5 @@ export function defineSchema<Doc extends { id: string }>(schema: {
     primaryKey: 'id' as PrimaryKey<Doc>,
     required: Object.keys(schema.properties) as Extract<keyof Doc, string>[],
     ...schema,
-  } as RxJsonSchema<Doc>;
+  };
 }

@@ -1,4 +1,4 @@
-import { createElement } from 'react';
+import { createElement, type ReactNode } from 'react';
 
 import { MenuHeaderButtons } from '#features/study/menu/MenuHeaderButtons.tsx';
 import { StudyMenuScreen } from '#features/study/menu/StudyMenuScreen.tsx';
@@ -6,14 +6,14 @@ import { StudyMenuScreen } from '#features/study/menu/StudyMenuScreen.tsx';
 import { lazyScreen } from '../lazyScreen.ts';
 import { swipesOfItsOwn } from '../swipesOfItsOwn.ts';
 
-const splitIds = (ids: string) => ids.split(',');
-const joinIds = (ids: string[]) => ids.join(',');
+const splitIds = (ids: string): string[] => ids.split(',');
+const joinIds = (ids: string[]): string => ids.join(',');
 
 export const cardScreens = {
   StudyMenu: {
     screen: StudyMenuScreen,
     linking: '',
-    options: { title: 'Study', headerRight: () => createElement(MenuHeaderButtons) },
+    options: { title: 'Study', headerRight: (): ReactNode => createElement(MenuHeaderButtons) },
   },
   Deck: {
     screen: lazyScreen(

@@ -9,7 +9,7 @@ type Styles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 export function makeStyles<const T extends Styles>(build: (colors: Colors) => T): () => T {
   const sheets = new Map<Colors, T>();
   const sheetFor = (colors: Colors): T => {
-    const sheet = sheets.get(colors) ?? (StyleSheet.create(build(colors)) as T);
+    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
     sheets.set(colors, sheet);
     return sheet;
   };
