@@ -1,7 +1,7 @@
 import { newEmail } from '../../../../dev/testing/serverWorld.ts';
 import { enterCode } from '../../../forum/testing/members.ts';
 import { seedForum } from '../seedForum.ts';
-import { field, openAs, press } from '../test.ts';
+import { field, openAs } from '../test.ts';
 
 async function asNewcomer({ page, server, see, open, tap, peek }) {
   const email = newEmail();
