@@ -31,6 +31,10 @@
       #root {
         display: flex;
       }
+      /* In a date field, it would be the only pure white of the night theme. */
+      ::-webkit-calendar-picker-indicator {
+        opacity: 0.5;
+      }
     </style>
   </head>
   <body>
