@@ -55,7 +55,10 @@ export default defineConfig(
   },
   {
     files: tests,
+    languageOptions: { globals: { Buffer: 'readonly' } },
     rules: {
+      // Tests are not type-checked, so this is what finds a missing import.
+      'no-undef': 'error',
       'no-restricted-syntax': [
         'error',
         {

@@ -89,7 +89,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission:
-          'Choose photos of your own cockpit to study from. They stay on this phone.',
+          'Choose photos of your own cockpit to study from. The app never uploads them.',
       },
     ],
     [
@@ -105,7 +105,7 @@ const config: ExpoConfig = {
       'expo-camera',
       {
         cameraPermission:
-          'The camera is used to record walk-arounds and flights, and to photograph your cockpit. They stay on this phone unless you share them.',
+          'The camera is used to record walk-arounds and flights, and to photograph your cockpit. The app never uploads them.',
         microphonePermission:
           'The microphone records the sound of your videos, only while you record one.',
         barcodeScannerEnabled: false,
@@ -116,7 +116,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your location is used to record a flight track, only after you tap Start. It stays on this phone.',
+          'Your location is used to record a flight track, only after you tap Start. The app never uploads it.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

@@ -1,6 +1,6 @@
 import { ok } from '../../dev/testing/memoryWorld.ts';
 import { button, field } from '../testing/locators.ts';
-import { expect, openAs, test } from './testing/members.ts';
+import { enterCode, expect, openAs, test } from './testing/members.ts';
 
 // Playwright cannot intercept requests that pass through a service worker.
 test.use({ serviceWorkers: 'block' });

@@ -81,7 +81,7 @@ test('a failed save keeps the form, and discarding asks first and leaves no file
   await press('Discard');
   await press('Discard recording');
   await screen.findByText('No videos yet');
-  expect(files.stored.size).toBe(0);
+  await waitFor(() => expect(files.stored.size).toBe(0));
 });
 
 test('going back while recording keeps the clip', async () => {

@@ -1,3 +1,4 @@
+import { expect, test } from '@jest/globals';
 import { refreshWeather } from '#store/weather/refreshWeather.ts';
 import { renderApp } from '#testing/renderApp.tsx';
 import { HOUR } from '@checkride/core/time';

@@ -1,7 +1,9 @@
 import type { BackupRecord } from '@checkride/core/backup';
+import type { StudyGoal } from '@checkride/core/goal';
 import type { TripDraft } from '@checkride/core/trip';
 
 import { putRecords } from '../putRecords.ts';
+import { studyGoalSetting } from '../reviews/studyGoalSetting.ts';
 import { readSetting, writeSetting } from '../settings/setting.ts';
 import type { Store } from '../Store.ts';
 import { tripSetting } from '../trip/tripSetting.ts';
@@ -29,5 +31,18 @@ export async function mergeSettings(
   const trip = await readSetting(store, tripSetting);
   if (saved && hasOwnAirplane(saved) && !hasOwnAirplane(trip)) {
     await writeSetting(store, tripSetting, { ...trip, airplane: saved.airplane });
+  }
+
+  // Nor must choosing a certificate there cost them their checkride date.
+  const planned = records.find(({ id }) => id === studyGoalSetting.key)?.value as
+    StudyGoal | undefined;
+  const goal = await readSetting(store, studyGoalSetting);
+  if (planned?.examDate && !goal.examDate) {
+    const minutesPerDay = goal.minutesPerDay ?? planned.minutesPerDay;
+    await writeSetting(store, studyGoalSetting, {
+      ...goal,
+      examDate: planned.examDate,
+      minutesPerDay,
+    });
   }
 }

@@ -6,6 +6,7 @@ import { updateCard } from '../cards/editCards.ts';
 import { renameCategory } from '../cards/editCategories.ts';
 import { loadOwnCards } from '../cards/readOwnCards.ts';
 import { markCard } from '../progress/markCard.ts';
+import { studyGoalSetting } from '../reviews/studyGoalSetting.ts';
 import { readSetting, writeSetting } from '../settings/setting.ts';
 import { themeSetting } from '../settings/themeSetting.ts';
 import { openTestStore } from '../testing/openTestStore.ts';
@@ -65,6 +66,22 @@ test('a newer trip stays, and gains the airplane that it lacked', async () => {
   expect(await readSetting(store, tripSetting)).toMatchObject({
     load: { pilotLb: '201' },
     airplane: { emptyWeightLb: '851' },
+  });
+});
+
+test('a newer certificate stays, and gains the checkride date', async () => {
+  const store = await openTestStore({ now: () => LATER });
+  await writeSetting(store, studyGoalSetting, {
+    ...studyGoalSetting.fallback,
+    certificate: 'private',
+  });
+
+  await restore(store, sample);
+
+  expect(await readSetting(store, studyGoalSetting)).toEqual({
+    certificate: 'private',
+    examDate: '2027-02-01',
+    minutesPerDay: 20,
   });
 });
 

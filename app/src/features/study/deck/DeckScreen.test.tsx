@@ -1,5 +1,5 @@
-import { expect, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { aircraftCards } from '#catalog/aircraftDecks.ts';
 import { markCard } from '#store/progress/markCard.ts';
@@ -24,8 +24,12 @@ test('a tap shows the answer and its source, and the next card comes up question
 test('a double tap marks one card, and undo returns to it unmarked', async () => {
   const { store } = await renderApp(LIMITATIONS);
   const known = await screen.findByRole('button', { name: 'Known' });
+  // Time stands still between the taps, however slow the machine.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await fireEvent.press(known);
   await fireEvent.press(known);
+  await act(() => jest.runOnlyPendingTimersAsync());
+  jest.useRealTimers();
   await screen.findByText('2/27');
   expect(await store.reviews.count().exec()).toBe(1);
 

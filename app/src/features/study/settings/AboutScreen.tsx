@@ -55,9 +55,9 @@ export function AboutScreen(): ReactNode {
       <Section title="Privacy">
         <Card>
           <Text variant="small">
-            There are no ads and no tracking. Your cards, progress, tracks, photos and videos stay
-            on this device unless you share them. Our server sees only the airports whose weather
-            you ask for, and your forum account and posts.
+            There are no ads and no tracking. Your cards, progress, tracks, photos and videos are
+            kept on this device, and the app never uploads them. Our server sees only the airports
+            whose weather you ask for, and your forum account and posts.
           </Text>
         </Card>
       </Section>
