@@ -48,6 +48,7 @@ test('an emergency is flown, a control is found and an oral is begun', async ({ 
   await activate(page.getByLabel('Places').getByRole('button').first());
   await push('Next');
   await expectText(page, 'Find 2 of 10');
+  await back();
 
   await choose('tab', 'Study');
   await push(/^Mock oral/i);
