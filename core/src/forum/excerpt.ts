@@ -14,12 +14,10 @@ const stem = (word: string): string =>
 export function excerpt(text: string, query: string): ExcerptWord[] {
   const parts = (value: string): string[] => value.split(/[\s!-/:-@“”‘’]+/).filter(Boolean);
   const stems = parts(query).map(stem);
-  const words = text
-    .split(/\s+/)
-    .map((word) => ({
-      text: word,
-      isMatch: parts(word).some((part) => stems.includes(stem(part))),
-    }));
+  const words = text.split(/\s+/).map((word) => ({
+    text: word,
+    isMatch: parts(word).some((part) => stems.includes(stem(part))),
+  }));
 
   const start = Math.max(0, words.findIndex((word) => word.isMatch) - WORDS_BEFORE);
   const gap = (isCut: boolean): ExcerptWord[] => (isCut ? [{ text: '…', isMatch: false }] : []);
