@@ -82,9 +82,14 @@ async function mockOral({ page, see, open, tap, peek }) {
       .getByRole('main')
       .getByText(new RegExp(`^${number}/\\d+$`))
       .waitFor();
-    if (!(await button(page, /Show the answer$/).isVisible())) break;
-    await press(page, /Show the answer$/);
-    await press(page, 'Said it all');
+    if (await button(page, /^Answer$/).isVisible()) break;
+    if (await button(page, /Show the answer$/).isVisible()) {
+      await press(page, /Show the answer$/);
+      await press(page, 'Said it all');
+    } else {
+      // The emergency may interrupt before the first computed question.
+      await press(page, 'I don’t know');
+    }
   }
   await see('I don’t know');
   await tap('I don’t know', 'Working');

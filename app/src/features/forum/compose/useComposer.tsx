@@ -58,11 +58,12 @@ export function useComposer({ target, schema, post, onPosted }: Options): Compos
   const secondsLeft = useSecondsUntil(nextPostAt);
   const issues = schema.safeParse(draft).error?.issues ?? [];
 
-  function confirmed(posted: Post): void {
+  async function confirmed(posted: Post): Promise<void> {
     show(posted);
     setNextPostAt(clock.now() + LIMITS.postIntervalMs);
     if (isPostOf(posted, draft)) {
-      void change(newDraft(store));
+      // Cleared on disk first, or a restart just now would offer the posted draft again.
+      await change(newDraft(store));
       onPosted(posted);
     } else {
       setProblem({ code: 'invalid', message: ALREADY_POSTED });
@@ -80,7 +81,7 @@ export function useComposer({ target, schema, post, onPosted }: Options): Compos
     setProblem(undefined);
     await change({ ...draft, isUnconfirmed: true });
     const result = await post(draft);
-    if (result.ok) confirmed(result.value);
+    if (result.ok) await confirmed(result.value);
     else refused(result.problem);
   }, 'Your message was not sent.');
 
