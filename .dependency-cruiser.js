@@ -40,7 +40,10 @@ export default {
       app('shell|navigation|features|ui|store|catalog|ports'),
       shared,
     ]),
-    only('navigation', app('navigation'), [app('navigation|features|ui|store|ports'), shared]),
+    only('navigation', app('navigation'), [
+      app('navigation|features|ui|store|catalog|ports'),
+      shared,
+    ]),
     only('features', '^app/src/features/([^/]+)/', [
       app('features/$1|ui|store|catalog|ports'),
       '^core/',

@@ -51,6 +51,12 @@ export function Flashcard({ card, status = 'new', revealed, onFlip }: Props): Re
           aria-live="polite"
           accessibilityHint="Turns the card over"
           onPress={flip}
+          onPressOut={(event) => {
+            // A browser's click comes a frame after the finger lifts. Turn now, and cancel it.
+            if (event.type !== 'touchend' || !event.cancelable) return;
+            event.preventDefault();
+            flip();
+          }}
           style={({ pressed }) => [styles.face, pressed && styles.pressed]}
         >
           <Row spread wrap style={styles.heading}>

@@ -21,6 +21,9 @@ import { Shortcuts } from './Shortcuts.tsx';
 import { Tile, TileGrid } from './Tile.tsx';
 import { ZuluClock } from './ZuluClock.tsx';
 
+/** As many as a phone shows before scrolling. */
+const TILES_IN_VIEW = 4;
+
 export function StudyMenuScreen(): ReactNode {
   const navigation = useAppNavigation();
   const overview = useLiveQuery(watchOverview);
@@ -41,30 +44,36 @@ export function StudyMenuScreen(): ReactNode {
       <Shortcuts />
       <Section title="Flashcards">
         <TileGrid>
-          {aircraftDecks.map(({ id, name, cards }) => (
-            <Tile
-              key={id}
-              icon={deckIcon(id)}
-              title={name}
-              count={countCards(cards.length)}
-              progress={aircraft && tally(cards, aircraft)}
-              onPress={() => navigation.navigate('Deck', { deckId: id })}
-            />
-          ))}
-          <Tile
-            icon={Speech}
-            title="Oral Exam"
-            count="By subject"
-            progress={oral}
-            onPress={() => navigation.navigate('OralDecks')}
-          />
-          <Tile
-            icon={SquarePen}
-            title="My Cards"
-            count={own ? countCards(own.total) : ''}
-            progress={own}
-            onPress={() => navigation.navigate('MyCards')}
-          />
+          {aircraftDecks
+            .slice(0, drawnOnce ? undefined : TILES_IN_VIEW)
+            .map(({ id, name, cards }) => (
+              <Tile
+                key={id}
+                icon={deckIcon(id)}
+                title={name}
+                count={countCards(cards.length)}
+                progress={aircraft && tally(cards, aircraft)}
+                onPress={() => navigation.navigate('Deck', { deckId: id })}
+              />
+            ))}
+          {drawnOnce && (
+            <>
+              <Tile
+                icon={Speech}
+                title="Oral Exam"
+                count="By subject"
+                progress={oral}
+                onPress={() => navigation.navigate('OralDecks')}
+              />
+              <Tile
+                icon={SquarePen}
+                title="My Cards"
+                count={own ? countCards(own.total) : ''}
+                progress={own}
+                onPress={() => navigation.navigate('MyCards')}
+              />
+            </>
+          )}
         </TileGrid>
       </Section>
       {drawnOnce && <Rehearsals />}

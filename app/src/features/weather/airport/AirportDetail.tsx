@@ -16,7 +16,13 @@ import { runwayEnds, type Airport, type AirportDirectory } from '@checkride/core
 import { magneticVariation } from '@checkride/core/geo';
 import { DAY, MINUTE } from '@checkride/core/time';
 import { decodeMetar, formatFeet, reportFor, runwayWinds } from '@checkride/core/weather';
-import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
 import { RefreshControl } from 'react-native';
 import { DataCredit } from '../DataCredit.tsx';
 import { SampleMark } from '../SampleMark.tsx';
@@ -42,6 +48,8 @@ export function AirportDetail({ airport, directory }: Props): ReactNode {
   const cached = useLiveQuery(watchWeather, code);
   const { pending, asked, problem, ask } = useWeatherRefresh(airport);
   useRemember(code);
+  // The runway diagram lies below the reports, which should not wait for it.
+  const showsField = useDeferredValue(cached.status !== 'loading');
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -103,7 +111,7 @@ export function AirportDetail({ airport, directory }: Props): ReactNode {
           <TafSection airport={airport} weather={weather} now={now} />
         </>
       )}
-      {cached.status !== 'loading' && (
+      {showsField && (
         <>
           <RunwaySection
             airport={airport}
